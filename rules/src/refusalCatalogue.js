@@ -1,0 +1,96 @@
+const entry = (status, en, zh) => ({ status, en, zh });
+
+/** Every error that the API returns, by code. `{name}` is filled from the refusal's values. */
+export const REFUSALS = {
+  invalid: entry(400, 'Some details are missing or not valid.', '填写的内容不完整或有误。'),
+  unauthenticated: entry(401, 'Your sign-in has ended. Sign in again.', '登录已失效，请重新登录。'),
+  bad_credentials: entry(401, 'The account or password is wrong.', '账号或密码不正确。'),
+  forbidden: entry(403, 'You do not have permission to do this.', '你没有权限进行此操作。'),
+  bad_setup_code: entry(
+    403,
+    'This setup link is wrong or has already been used.',
+    '初始化链接不正确或已被使用。',
+  ),
+  password_change_required: entry(403, 'Change your password first.', '请先修改密码。'),
+  not_found: entry(
+    404,
+    'This record does not exist, or is outside your properties.',
+    '记录不存在，或不在你负责的项目内。',
+  ),
+  id_reused: entry(
+    409,
+    'This was already submitted with different content.',
+    '这条记录已提交过，且内容与本次不同。',
+  ),
+  order_changed: entry(409, 'Someone else has changed this order.', '工单已被他人修改。'),
+  cursor_expired: entry(
+    410,
+    'The data has been restored and must be loaded again.',
+    '数据已从备份恢复，需要重新加载。',
+  ),
+  too_large: entry(413, 'This is too large. The limit is {limit}.', '内容过大，上限为 {limit}。'),
+  photo_missing: entry(422, 'A photo has not been uploaded.', '有照片尚未上传。'),
+  wrong_status: entry(
+    422,
+    'This cannot be done in the current status.',
+    '当前状态下不能进行此操作。',
+  ),
+  unpaid: entry(
+    422,
+    'The order cannot be closed until it is paid.',
+    '工单尚未收款，收款后才能关单。',
+  ),
+  bad_assignee: entry(
+    422,
+    'Choose another active member of this property’s field staff.',
+    '请选择本项目其他在职的一线员工。',
+  ),
+  bad_approver: entry(
+    422,
+    'Choose an active manager of this property.',
+    '请选择本项目在职的项目经理。',
+  ),
+  incomplete: entry(422, 'Every item needs a result and a photo.', '每个巡检项都要有结果和照片。'),
+  already_decided: entry(
+    422,
+    'This contract has already been decided.',
+    '该合同已审批，不能再更改。',
+  ),
+  duplicate: entry(422, 'This already exists.', '已存在相同的记录。'),
+  last_admin: entry(
+    422,
+    'At least one active administrator must remain.',
+    '至少要保留一名在职的管理员。',
+  ),
+  too_many_rows: entry(
+    422,
+    'There are more than {limit} rows. Narrow the filters.',
+    '超过 {limit} 行，请缩小筛选范围。',
+  ),
+  too_many: entry(
+    429,
+    'Too many attempts. Try again in {minutes} min.',
+    '尝试次数过多，请 {minutes} 分钟后再试。',
+  ),
+  internal: entry(500, 'Something went wrong on the server. Try again.', '服务器出错了，请重试。'),
+  unavailable: entry(
+    503,
+    'The server is busy. Try again in a moment.',
+    '服务器暂时不可用，请稍后再试。',
+  ),
+  disk_full: entry(
+    503,
+    'The server has run out of storage. Tell your administrator.',
+    '服务器存储空间已满，请联系管理员。',
+  ),
+  bank_not_configured: entry(
+    503,
+    'QR payment is not set up. A manager can record a payment made another way.',
+    '尚未开通扫码收款，可由项目经理登记线下收款。',
+  ),
+  bank_unavailable: entry(
+    503,
+    'The bank is not responding. Try again in a moment.',
+    '银行暂时没有响应，请稍后再试。',
+  ),
+};

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits.js';
+import * as field from './fields.js';
+
+export const equipmentInput = z.object({
+  propertyId: field.id,
+  name: field.text(LIMITS.name),
+  model: field.optionalText(LIMITS.name),
+  location: field.optionalText(LIMITS.location),
+  fileIds: field.fileIds.optional(),
+});
+export const equipmentPatch = equipmentInput.partial();

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import { isAside, ORDER_ACTIONS, USER_ACTIONS } from '../orders/actions.js';
+import { chargeFields, editableFields, missingFieldIssues } from '../orders/orderFields.js';
+import { hasContent } from '../orders/timeline.js';
+import * as field from './fields.js';
+
+const isObject = ({ value }) => typeof value === 'object' && value !== null;
+
+export const orderInput = z
+  .object({
+    id: field.id,
+    propertyId: field.id,
+    ...editableFields,
+    ...chargeFields,
+    dueAt: field.instant.nullish(),
+    photoIds: field.photoIds.nullish(),
+    createdAt: field.instant.nullish(),
+    equipmentId: field.id.nullish(),
+    sourceOrderId: field.id.nullish(),
+    inspectionResultId: field.id.nullish(),
+  })
+  // `when` runs this beside the other checks, so that a form shows all its problems at once.
+  .superRefine(
+    (order, context) => missingFieldIssues(order).forEach((issue) => context.addIssue(issue)),
+    { when: isObject },
+  );
+
+const inputOf = (action) =>
+  z.object({
+    id: field.id,
+    action: z.literal(action),
+    baseUpdatedAt: field.instant.nullish(),
+    afterEventId: field.id.nullish(),
+    at: field.instant.nullish(),
+    note: field.note,
+    photoIds: field.photoIds.nullish(),
+    ...ORDER_ACTIONS[action].needs,
+  });
+
+export const actionInput = z
+  .discriminatedUnion('action', USER_ACTIONS.map(inputOf))
+  .refine((input) => isAside(input.action) || !input.baseUpdatedAt !== !input.afterEventId, {
+    error: 'malformed',
+    path: ['baseUpdatedAt'],
+  })
+  .refine((input) => input.action !== 'comment' || hasContent(input), {
+    error: 'required',
+    path: ['note'],
+  });
