@@ -1,0 +1,2 @@
+export { getI18n, setLocale, translate, useI18n } from './language';
+export { default as useNow } from './useNow';

@@ -1,0 +1,1 @@
+export const motion = { panel: 'fade', useNativeDriver: true };

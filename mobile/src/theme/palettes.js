@@ -1,0 +1,61 @@
+/** `solid` is for marks and edges. Words take `text`, on `tint` or on any plain surface. */
+const tone = (solid, text, tint) => ({ solid, text, tint });
+
+export const PALETTES = {
+  light: {
+    scheme: 'light',
+    colors: {
+      page: '#F7F8FB',
+      card: '#FFFFFF',
+      lifted: '#F1F4F8',
+      field: '#FFFFFF',
+      border: '#D0D8E2',
+      rule: '#E4E9F0',
+      outline: '#868B92',
+      text: '#141821',
+      textQuiet: '#485464',
+      caption: '#657180',
+      accent: '#E26000',
+      accentText: '#AD4B00',
+      buttonFill: '#B85000',
+      buttonLabel: '#FFFFFF',
+      scrim: 'rgba(15, 23, 42, 0.5)',
+    },
+    tones: {
+      success: tone('#059669', '#047857', '#E1F2ED'),
+      warning: tone('#B47812', '#8E5E0E', '#F9F1E1'),
+      danger: tone('#DC2626', '#B91C1C', '#FBE5E5'),
+      info: tone('#2563EB', '#1D4ED8', '#E5ECFD'),
+      active: tone('#E26000', '#AD4B00', '#FCECE0'),
+      neutral: tone('#485464', '#3F4A5A', '#EDEEF0'),
+    },
+  },
+  dark: {
+    scheme: 'dark',
+    colors: {
+      page: '#09090B',
+      card: '#111113',
+      lifted: '#18181B',
+      field: '#141416',
+      border: '#27272A',
+      rule: '#1F1F22',
+      outline: '#666668',
+      text: '#F4F4F5',
+      textQuiet: '#A1A1AA',
+      caption: '#808088',
+      accent: '#F07C00',
+      accentText: '#F07C00',
+      buttonFill: '#F07C00',
+      buttonLabel: '#09090B',
+      scrim: 'rgba(0, 0, 0, 0.72)',
+    },
+    tones: {
+      success: tone('#10B981', '#34D399', '#112C25'),
+      warning: tone('#EAB308', '#EAB308', '#342B11'),
+      danger: tone('#EF4444', '#F87171', '#35191B'),
+      info: tone('#3B82F6', '#60A5FA', '#182337'),
+      active: tone('#F07C00', '#F07C00', '#352210'),
+      neutral: tone('#A1A1AA', '#D4D4D8', '#252528'),
+    },
+  },
+};
