@@ -1,0 +1,14 @@
+export { default as Form } from './Form';
+export { default as FormAmount } from './FormAmount';
+export { default as FormChoice } from './FormChoice';
+export { default as FormChoices } from './FormChoices';
+export { default as FormDay } from './FormDay';
+export { default as FormField } from './FormField';
+export { default as FormFlag } from './FormFlag';
+export { default as FormInstant } from './FormInstant';
+export { default as FormPanel } from './FormPanel';
+export { default as FormPassword } from './FormPassword';
+export { default as FormText } from './FormText';
+export { default as LeaveGuard } from './LeaveGuard';
+export { default as SubmitButton } from './SubmitButton';
+export { default as useSchemaForm } from './useSchemaForm';

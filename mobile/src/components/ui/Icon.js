@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { useTheme } from '../../theme';
+
+/** Decoration: the control or the text beside it carries the name. */
+export default function Icon({ name, size = 20, color = 'textQuiet', style }) {
+  const { colors, tones } = useTheme();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color] ?? tones[color].text}
+      style={style}
+    />
+  );
+}

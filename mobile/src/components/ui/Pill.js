@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space, useTheme } from '../../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+export default function Pill({ label, tone = 'neutral', icon, size = 'regular', style, testID }) {
+  const { tones } = useTheme();
+  return (
+    <View
+      testID={testID}
+      style={[styles.pill, styles[size], { backgroundColor: tones[tone].tint }, style]}
+    >
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="overline" color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    maxWidth: '100%',
+    borderRadius: radius.panel,
+  },
+  regular: { paddingHorizontal: 10, paddingVertical: 4 },
+  large: { paddingHorizontal: 14, paddingVertical: 6 },
+  label: { letterSpacing: 0.4 },
+});

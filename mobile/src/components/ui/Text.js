@@ -1,0 +1,50 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { useI18n } from '../../i18n';
+import { typography, useStyles } from '../../theme';
+
+/** `variant` names a step of the type scale, and `color` a colour or a tone of the theme. */
+export default function Text({
+  variant = 'prose',
+  color = 'text',
+  strong = false,
+  centered = false,
+  style,
+  ...props
+}) {
+  const inks = useStyles(themedInks);
+  const Face = variant === 'overline' ? Overline : NativeText;
+  const face = variant !== 'overline' && typography[variant];
+  return (
+    <Face
+      style={[
+        styles.wrapping,
+        face,
+        inks[color],
+        strong && typography.strong,
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+function Overline({ style, ...props }) {
+  const { locale } = useI18n();
+  const face = locale === 'zh' ? typography.overlineChinese : typography.overline;
+  return <NativeText style={[face, style]} {...props} />;
+}
+
+const themedInks = ({ colors, tones }) =>
+  StyleSheet.create(
+    Object.fromEntries([
+      ...Object.entries(colors).map(([name, color]) => [name, { color }]),
+      ...Object.entries(tones).map(([name, tone]) => [name, { color: tone.text }]),
+    ]),
+  );
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});
