@@ -39,6 +39,8 @@ export const userPatch = userInput.partial();
 
 export const setupInput = z.object({ code: typedSecret, ...identity, property: propertyInput });
 
+export const serverAddressInput = z.object({ address: field.text(LIMITS.note) });
+
 export const signInInput = z.object({ account: field.text(LIMITS.name), password: typedSecret });
 
 export const preferencesPatch = z

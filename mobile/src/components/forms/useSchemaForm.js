@@ -3,13 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { set, useForm } from 'react-hook-form';
 
 import { useI18n } from '../../i18n';
+import { DOUBLE_TAP_MS } from '../ui';
 import { createFieldRegistry } from './fieldRegistry';
 
 /** Where a problem that belongs to no field is kept among the form's errors. */
 export const FORM_PROBLEM = 'wholeForm';
-
-/** A save to the phone can be over before the second half of a double tap arrives. */
-const DOUBLE_TAP_MS = 400;
 
 /**
  * react-hook-form's `useForm`, checked by a schema of the rule book, with `submit` added.

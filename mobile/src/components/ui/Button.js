@@ -28,7 +28,7 @@ export default function Button({
   ...props
 }) {
   const styles = useStyles(themedStyles);
-  const [pending, press] = useBusyPress(busy ? undefined : onPress);
+  const [pending, press, resting] = useBusyPress(busy ? undefined : onPress);
   const waiting = busy || pending;
 
   return (
@@ -36,6 +36,7 @@ export default function Button({
       label={label}
       aria-busy={waiting}
       onPress={press}
+      resting={resting}
       style={[styles.button, styles[size], styles[variant], style]}
       {...props}
     >

@@ -19,12 +19,13 @@ export default function IconButton({
   ...props
 }) {
   const styles = useStyles(themedStyles);
-  const [busy, press] = useBusyPress(onPress);
+  const [busy, press, resting] = useBusyPress(onPress);
   return (
     <Tappable
       label={label}
       aria-busy={busy}
       onPress={press}
+      resting={resting}
       style={[styles.square, styles[variant], style]}
       {...props}
     >

@@ -3,11 +3,15 @@ import { Pressable, StyleSheet } from 'react-native';
 import { height } from '../../theme';
 import keyboardProps from './keyboardProps';
 
-/** The base of every control: a role, a thumb-sized target, and a pressed and a disabled look. */
+/**
+ * The base of every control: a role, a thumb-sized target, and a pressed and a disabled look.
+ * While `resting` it takes no taps, and looks no different.
+ */
 export default function Tappable({
   role = 'button',
   label,
   disabled = false,
+  resting = false,
   onPress,
   style,
   ...props
@@ -16,7 +20,7 @@ export default function Tappable({
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || resting}
       onPress={onPress}
       style={({ pressed }) => [
         styles.target,

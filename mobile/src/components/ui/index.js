@@ -45,4 +45,4 @@ export { default as ToastHost } from './ToastHost';
 export { default as ValueRow } from './ValueRow';
 export { useReveal } from './ScrollArea';
 export { showFailure, showToast } from './showToast';
-export { default as useBusyPress } from './useBusyPress';
+export { default as useBusyPress, DOUBLE_TAP_MS } from './useBusyPress';

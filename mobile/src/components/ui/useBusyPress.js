@@ -1,15 +1,29 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showFailure } from './showToast';
 
+/** A save to the phone is over long before the second half of a double tap arrives. */
+export const DOUBLE_TAP_MS = 300;
+
+let lastStartedAt = -Infinity;
+
 /**
- * Returns `[busy, press]`. While the promise that `onPress` returned is open, further presses are
- * ignored. If it rejects, the failure is shown.
+ * Returns `[busy, press, resting]`. Presses are ignored while the promise that `onPress` returned
+ * is open, and if it rejects, the failure is shown. The control then rests for a moment, and so
+ * does one that has just appeared, which may have taken its place under the finger.
  */
 export default function useBusyPress(onPress) {
-  const [busy, setBusy] = useState(false);
+  const [phase, setPhase] = useState(() =>
+    performance.now() - lastStartedAt < DOUBLE_TAP_MS ? 'resting' : 'ready',
+  );
   // State alone would let in a second tap that comes before the next render.
   const running = useRef(false);
+
+  useEffect(() => {
+    if (phase !== 'resting') return undefined;
+    const timer = setTimeout(() => setPhase('ready'), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
 
   async function press() {
     if (running.current) return;
@@ -17,16 +31,17 @@ export default function useBusyPress(onPress) {
     if (!outcome?.then) return;
 
     running.current = true;
-    setBusy(true);
+    lastStartedAt = performance.now();
+    setPhase('busy');
     try {
       await outcome;
     } catch (failure) {
       showFailure(failure);
     } finally {
       running.current = false;
-      setBusy(false);
+      setPhase('resting');
     }
   }
 
-  return [busy, press];
+  return [phase === 'busy', press, phase === 'resting'];
 }

@@ -3,16 +3,12 @@ const locale = { zh: '简体中文', en: 'English' };
 
 export default {
   zh: {
-    work: '工作',
-    settings: '设置',
     language: '语言',
     locale,
     appearance: '外观',
     theme: { system: '跟随系统', light: '浅色', dark: '深色' },
   },
   en: {
-    work: 'Work',
-    settings: 'Settings',
     language: 'Language',
     locale,
     appearance: 'Appearance',

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useI18n } from '../i18n';
+import { withinBoundary } from './ScreenBoundary';
+import TabBar from './TabBar';
+import { TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export default function TabNavigator() {
+  const { t } = useI18n();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      backBehavior="history"
+      screenLayout={withinBoundary}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, component, title }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title: t(title) }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

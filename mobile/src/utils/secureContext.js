@@ -1,0 +1,2 @@
+/** An installed app may always use the camera and start offline. */
+export const isSecure = true;
