@@ -7,6 +7,7 @@ export * from './orders/actions.js';
 export * from './orders/deadlines.js';
 export * from './orders/permissions.js';
 export * from './orders/recipients.js';
+export * from './orders/revisions.js';
 export * from './orders/search.js';
 export * from './orders/timeline.js';
 export * from './orders/todo.js';

@@ -1,1 +1,41 @@
-export default { zh: {}, en: {} };
+export default {
+  zh: {
+    take: '拍照',
+    retake: '重拍',
+    choose: '从相册选择',
+    shutter: '拍摄',
+    liveView: '相机画面',
+    numbered: '照片 %{number}/%{total}',
+    remove: '删除照片 %{number}',
+    previous: '上一张',
+    next: '下一张',
+    unavailable: '照片暂时无法显示，联网后可查看。',
+    tooMany: '最多 %{limit} 张照片，多选的未添加。',
+    denied: {
+      title: '没有相机权限',
+      why: '照片须在现场拍摄，请允许邻勤使用相机。',
+      openSettings: '去设置',
+      inBrowser: '点击地址栏左侧的图标，把“摄像头”改为“允许”，然后再点“拍照”。',
+    },
+  },
+  en: {
+    take: 'Take photo',
+    retake: 'Retake',
+    choose: 'From gallery',
+    shutter: 'Capture',
+    liveView: 'Camera view',
+    numbered: 'Photo %{number} of %{total}',
+    remove: 'Remove photo %{number}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    unavailable: 'This photo cannot be shown until there is a connection.',
+    tooMany: 'At most %{limit} photos are allowed. The rest were not added.',
+    denied: {
+      title: 'The camera is not allowed',
+      why: 'Photos are taken on the spot, so Lanetend needs to use the camera.',
+      openSettings: 'Open settings',
+      inBrowser:
+        'Select the icon at the left of the address bar, set Camera to Allow, then try again.',
+    },
+  },
+};

@@ -1,0 +1,45 @@
+import { LIMITS } from '@lanetend/rules';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { failingAs, LocalFailure } from '../../utils/LocalFailure';
+
+const JPEG_QUALITY = 0.6;
+
+// A shot is `{ uri, width, height }`, with its size as it stands upright.
+const shotsIn = (result) => result?.assets ?? [];
+
+/** Opens the system's camera. Resolves with no shots if the user backs out. */
+export async function shootWithCamera() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new LocalFailure('camera_denied');
+  return shotsIn(await failingAs('camera_failed', () => ImagePicker.launchCameraAsync()));
+}
+
+export async function chooseFromGallery(selectionLimit) {
+  const choose = () =>
+    ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit });
+  return shotsIn(await failingAs('not_a_photo', choose));
+}
+
+/** The shots that Android kept when it killed the app behind the camera or the gallery. */
+export const shotsLeftBehind = async () => shotsIn(await ImagePicker.getPendingResultAsync());
+
+/**
+ * Makes the copy of a shot that is kept and sent, and returns its temporary address. Drawing it
+ * afresh turns it upright and leaves its position and other metadata behind.
+ */
+export const shrink = ({ uri, width, height }) =>
+  failingAs('not_a_photo', async () => {
+    const context = ImageManipulator.manipulate(uri);
+    if (Math.max(width, height) > LIMITS.photoLongSide) {
+      context.resize({ [width >= height ? 'width' : 'height']: LIMITS.photoLongSide });
+    }
+    const image = await context.renderAsync();
+    try {
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      image.release();
+      context.release();
+    }
+  });

@@ -1,0 +1,28 @@
+import SyncPill from '../../components/drafts/SyncPill';
+import { Column, FactLine, Row, Text } from '../../components/ui';
+import { useI18n } from '../../i18n';
+
+/** Which order or task a draft is about. */
+export default function DraftHeading({ draft: { kind, subject, syncState } }) {
+  const { t, formatDay } = useI18n();
+  const isOrder = kind === 'order';
+  const caption = isOrder
+    ? [subject.number, t(`vocabulary.orderType.${subject.type}`)]
+    : [t('drafts.task'), formatDay(subject.dueDate)];
+
+  return (
+    <Column gap="sm">
+      <Row spread wrap>
+        <Text variant="overline" color="caption">
+          {caption.filter(Boolean).join(' · ')}
+        </Text>
+        <SyncPill syncState={syncState} />
+      </Row>
+      <Text variant="lead" numberOfLines={3}>
+        {isOrder ? subject.description : subject.routeName}
+      </Text>
+      {isOrder && <FactLine icon="map-marker-outline">{subject.location}</FactLine>}
+      <FactLine icon="office-building-outline">{subject.propertyName}</FactLine>
+    </Column>
+  );
+}

@@ -1,0 +1,105 @@
+import { MINUTE, SECOND } from '@lanetend/rules';
+
+import { checkHealth, postPassword, postSetup, postSignIn } from '../lib/accountsClient';
+import { connectHttp } from '../lib/http';
+import { originOf } from '../lib/serverAddress';
+import { isUnsent } from '../offline/outboxItem';
+import {
+  appShelf,
+  forgetSignIn,
+  oweSignOut,
+  readSignIn,
+  saveSignIn,
+  settleSignOuts,
+} from '../offline/savedSignIn';
+import { LocalFailure } from '../utils/LocalFailure';
+import { pause } from '../utils/pause';
+import { noteContact, onChanceOfContact, watchNetwork } from './connectionStore';
+import {
+  adoptPreferences,
+  loadPreferences,
+  notePreference,
+  usePreferences,
+} from './preferencesStore';
+import { refreshWork } from './refreshStore';
+import { ask } from './requests';
+import { enterSession, leaveSession, stopServices } from './sessionLifecycle';
+import { currentWorkspace, useSession } from './sessionStore';
+
+/** How long a sign-out waits for the server before it leaves the rest for later. */
+const SIGN_OUT_WAIT = 3 * SECOND;
+
+/** The user's drafts stay on the phone for when they sign in again. */
+async function loseSignIn(caller) {
+  const workspace = currentWorkspace();
+  if (workspace?.caller !== caller || caller.signal.aborted) return;
+  await Promise.all([workspace.close(), stopServices({ signingOut: false })]);
+  await leaveSession({ signInEnded: true });
+}
+
+export async function startApp() {
+  connectHttp({
+    locale: () => usePreferences.getState().locale,
+    onContact: noteContact,
+    onUnauthenticated: loseSignIn,
+  });
+  onChanceOfContact(settleSignOuts);
+  setInterval(settleSignOuts, MINUTE);
+
+  try {
+    const [signIn] = await Promise.all([readSignIn(), loadPreferences(), watchNetwork()]);
+    const serverUrl = useSession.getState().serverUrl ?? (await appShelf.get('serverUrl'));
+    useSession.setState({ serverUrl });
+    if (signIn) await enterSession(signIn);
+  } finally {
+    if (!currentWorkspace()) useSession.setState({ phase: 'signedOut' });
+  }
+  settleSignOuts();
+}
+
+/** Checks that a typed address is one of our servers, and remembers it. */
+export async function chooseServer(typedAddress) {
+  const serverUrl = originOf(typedAddress);
+  if (!serverUrl) throw new LocalFailure('bad_address');
+  await checkHealth({ caller: { serverUrl } });
+  await appShelf.set('serverUrl', serverUrl);
+  useSession.setState({ serverUrl });
+}
+
+const enterBy = (clientFunction) => async (values) => {
+  const { serverUrl } = useSession.getState();
+  const { accessToken: token, user } = await clientFunction({ caller: { serverUrl }, ...values });
+  await saveSignIn({ serverUrl, token, user });
+  await adoptPreferences(user);
+  await enterSession({ serverUrl, token, user });
+  settleSignOuts();
+};
+
+export const signIn = enterBy(postSignIn);
+
+export const completeSetup = enterBy(postSetup);
+
+export async function changePassword(values) {
+  await ask(postPassword, values);
+  await refreshWork();
+}
+
+/** Takes effect at once, and reaches the account at the next contact. */
+export async function choosePreference(choice) {
+  await notePreference(choice);
+  refreshWork();
+}
+
+export async function signOut({ discardDrafts = false } = {}) {
+  const workspace = currentWorkspace();
+  const { caller, outbox } = workspace;
+  const holdsWork = outbox.all().some(isUnsent) || outbox.unreadable.length > 0;
+  if (holdsWork && !discardDrafts) throw new LocalFailure('drafts_waiting');
+
+  const patience = pause(SIGN_OUT_WAIT);
+  await Promise.race([stopServices({ signingOut: true }), patience]);
+  await workspace.close();
+  await Promise.allSettled([oweSignOut(caller), forgetSignIn()]);
+  await Promise.race([settleSignOuts(), patience]);
+  await workspace.erase().finally(() => leaveSession({ signInEnded: false }));
+}

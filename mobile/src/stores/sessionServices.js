@@ -1,0 +1,12 @@
+import { onOtherTabWrite } from '../offline/device/otherTabs';
+import { keepFresh } from './refreshStore';
+import { watchReconnection } from './submitStore';
+
+const followOtherTabs = (workspace) =>
+  onOtherTabWrite((key) => Promise.allSettled([workspace.takeIn(key)]));
+
+/**
+ * What runs for as long as somebody is signed in. Each takes the workspace and returns its own
+ * `stop({ signingOut })`, which is awaited before any of the user's data is cleared.
+ */
+export const SESSION_SERVICES = [keepFresh, watchReconnection, followOtherTabs];

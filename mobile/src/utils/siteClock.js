@@ -1,0 +1,16 @@
+let reading = { skew: 0, serverTime: 0, utcOffsetMinutes: -new Date().getTimezoneOffset() };
+
+/** Compares the phone's clock with the server's, as a reply has just given it. */
+export function readServerClock({ serverTime, utcOffsetMinutes }) {
+  const time = Date.parse(serverTime);
+  return { skew: time - Date.now(), serverTime: time, utcOffsetMinutes };
+}
+
+export function setSiteClock(latest) {
+  reading = latest;
+}
+
+/** The time at the site. A phone whose clock has been reset stays at the last contact. */
+export const siteNow = () => Math.max(Date.now() + reading.skew, reading.serverTime);
+
+export const siteOffsetMinutes = () => reading.utcOffsetMinutes;
