@@ -2,14 +2,14 @@ import { getI18n } from '../i18n';
 import { wordItemFailure, wordUnseenEvent } from './draftWording';
 
 const TONES = { failed: 'danger', conflict: 'warning', waiting: 'warning', synced: 'success' };
-const DRAFTS = { name: 'Drafts' };
+const DRAFTS = { screen: 'Drafts' };
 
 export function savedNotice() {
   const { t } = getI18n();
   return {
     tone: 'warning',
     title: t('drafts.notice.saved'),
-    message: t('drafts.notice.savedBody'),
+    body: t('drafts.notice.savedBody'),
   };
 }
 
@@ -24,7 +24,7 @@ export function runNotice({ outcomes, stoppedBy }) {
   return {
     tone: TONES[met[0]],
     title: counts.reverse().join(t('drafts.notice.separator')),
-    message: stoppedBy ? describeFailure(stoppedBy).message : undefined,
+    body: stoppedBy ? describeFailure(stoppedBy).message : undefined,
     link: met[0] === 'synced' ? undefined : DRAFTS,
   };
 }
@@ -45,7 +45,7 @@ export function sentAtOnceNotice(result, outbox) {
   return {
     tone,
     title: t(failure ? 'vocabulary.syncState.error' : 'drafts.conflict.title'),
-    message: failure ? wordItemFailure(failure) : unseen && wordUnseenEvent(unseen),
+    body: failure ? wordItemFailure(failure) : unseen && wordUnseenEvent(unseen),
     link: DRAFTS,
   };
 }
