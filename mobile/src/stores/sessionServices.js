@@ -1,4 +1,5 @@
 import { onOtherTabWrite } from '../offline/device/otherTabs';
+import { watchChosenProperty } from './propertyStore';
 import { keepFresh } from './refreshStore';
 import { watchReconnection } from './submitStore';
 
@@ -9,4 +10,9 @@ const followOtherTabs = (workspace) =>
  * What runs for as long as somebody is signed in. Each takes the workspace and returns its own
  * `stop({ signingOut })`, which is awaited before any of the user's data is cleared.
  */
-export const SESSION_SERVICES = [keepFresh, watchReconnection, followOtherTabs];
+export const SESSION_SERVICES = [
+  watchChosenProperty,
+  keepFresh,
+  watchReconnection,
+  followOtherTabs,
+];

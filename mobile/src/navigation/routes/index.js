@@ -10,7 +10,6 @@ import order from './order';
 import payments from './payments';
 import photos from './photos';
 import pool from './pool';
-import properties from './properties';
 import report from './report';
 import todo from './todo';
 
@@ -23,7 +22,6 @@ export const ROUTES = [
   account,
   todo,
   order,
-  properties,
   photos,
   payments,
   drafts,

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useI18n } from '../../i18n';
+import { chooseProperty, useChosenPropertyId, usePropertyLabel } from '../../stores/propertyStore';
+import { radius, space } from '../../theme';
+import { Icon, Tappable, Text } from '../ui';
+import PropertyPicker from './PropertyPicker';
+
+/** A header's caption: the property that filters every tab. A tap opens the picker. */
+export default function PropertySwitch({ testID }) {
+  const { t } = useI18n();
+  const [picking, setPicking] = useState(false);
+  const chosenId = useChosenPropertyId();
+  const name = usePropertyLabel(chosenId) ?? t('vocabulary.allProperties');
+
+  return (
+    <>
+      <Tappable
+        testID={testID}
+        label={t('properties.switch', { name })}
+        onPress={() => setPicking(true)}
+        style={styles.opener}
+      >
+        <Text color="accentText" strong>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={18} color="accentText" />
+      </Tappable>
+      {picking && (
+        <PropertyPicker
+          value={chosenId}
+          onChange={chooseProperty}
+          onClose={() => setPicking(false)}
+          allowAll
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margins take back the room that the thumb needs and the eye does not.
+  opener: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    marginVertical: -space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.inner,
+  },
+});
