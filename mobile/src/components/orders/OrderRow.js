@@ -1,0 +1,110 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useI18n } from '../../i18n';
+import { space, textScale } from '../../theme';
+import PropertyLine from '../properties/PropertyLine';
+import { Card, FactLine, Icon, Text } from '../ui';
+import DeadlineLine from './DeadlineLine';
+import OrderFlags from './OrderFlags';
+import OrderStatus from './OrderStatus';
+import UnacceptedLine from './UnacceptedLine';
+
+const SYNC_TONES = { local: 'warning', conflict: 'warning', error: 'danger' };
+
+/** The rest of a long description is on the order's page. Large text gets as many words. */
+const descriptionLines = () => Math.round(2 * Math.max(1, textScale()));
+
+const placeOf = ({ location, customerUnit, customerName }) =>
+  [location, !location.includes(customerUnit) && customerUnit, customerName]
+    .filter(Boolean)
+    .join(' · ');
+
+/**
+ * An order in a list. `onPress` and `onLongPress` are given the order, and so is `Action`, the
+ * component of its one button. With `checked` true or false the row is a checkbox; `current` marks
+ * the one that is open beside the list.
+ */
+function OrderRow({
+  order,
+  now,
+  showProperty = false,
+  showAssignee = true,
+  checked,
+  current = false,
+  Action,
+  onPress,
+  onLongPress,
+}) {
+  const { t } = useI18n();
+  const isCheckbox = checked !== undefined;
+  const taps = {
+    onPress: onPress && (() => onPress(order)),
+    onLongPress: onLongPress && (() => onLongPress(order)),
+  };
+
+  // The last lines share a row with the button, so they lie outside the card's own control.
+  const foot = (
+    <View style={styles.foot}>
+      <Pressable accessible={false} tabIndex={-1} style={styles.progress} {...taps}>
+        {showAssignee && order.assigneeId ? (
+          <FactLine icon="account-outline">{order.assigneeName}</FactLine>
+        ) : null}
+        <UnacceptedLine order={order} now={now} />
+        <DeadlineLine order={order} now={now} />
+        <OrderFlags order={order} style={styles.flags} />
+      </Pressable>
+      {Action && <Action order={order} />}
+    </View>
+  );
+
+  return (
+    <Card
+      testID="order-row"
+      tone={checked || current ? 'active' : SYNC_TONES[order.syncState]}
+      role={isCheckbox ? 'checkbox' : undefined}
+      aria-checked={checked}
+      aria-current={current || undefined}
+      actions={foot}
+      {...taps}
+    >
+      <View style={styles.head}>
+        {isCheckbox && (
+          <Icon
+            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={checked ? 'accent' : 'outline'}
+          />
+        )}
+        <Text variant="overline" color="caption" style={styles.number}>
+          {[order.number, t(`vocabulary.trade.${order.type}`)].filter(Boolean).join(' · ')}
+        </Text>
+        <OrderStatus order={order} />
+      </View>
+      <View style={styles.facts}>
+        <Text testID="order-row-description" variant="lead" numberOfLines={descriptionLines()}>
+          {order.description}
+        </Text>
+        {showProperty && <PropertyLine id={order.propertyId} />}
+        <FactLine icon="map-marker-outline">{placeOf(order)}</FactLine>
+      </View>
+    </Card>
+  );
+}
+
+export default memo(OrderRow);
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  number: { flexGrow: 1, flexBasis: '40%', letterSpacing: 0.4 },
+  facts: { gap: space.xs },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    marginTop: space.xs - space.lg,
+  },
+  progress: { flexGrow: 1, flexBasis: '52%', alignSelf: 'stretch', gap: space.xs },
+  flags: { marginTop: 2 },
+});
