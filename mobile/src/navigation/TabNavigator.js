@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import useReopenInterruptedForm from '../components/drafts/useReopenInterruptedForm';
 import { useI18n } from '../i18n';
 import { withinBoundary } from './ScreenBoundary';
 import TabBar from './TabBar';
@@ -11,6 +12,8 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {
   const { t } = useI18n();
+  useReopenInterruptedForm();
+
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

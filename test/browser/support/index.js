@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from './accessibility.js';
+export * from './fixtures.js';
+export * from './pages.js';
+export * from './strings.js';
