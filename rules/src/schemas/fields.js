@@ -6,7 +6,7 @@ import { toInstant } from '../time.js';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
-const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
+export const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
 const absentOr = (problem) => ({ error: ({ input }) => (input == null ? 'required' : problem) });
 const inCalendar = (value) => Date.parse(value) >= 0 && Date.parse(value) <= LAST_INSTANT;

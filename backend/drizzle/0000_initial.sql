@@ -1,0 +1,161 @@
+CREATE TYPE "public"."locale" AS ENUM('zh', 'en');--> statement-breakpoint
+CREATE TYPE "public"."order_type" AS ENUM('customer', 'security', 'landscaping', 'cleaning', 'equipment', 'quality');--> statement-breakpoint
+CREATE TYPE "public"."staff_role" AS ENUM('dispatcher', 'field', 'steward', 'quality', 'manager', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."order_payment_state" AS ENUM('none', 'unpaid', 'paid');--> statement-breakpoint
+CREATE TYPE "public"."order_priority" AS ENUM('low', 'normal', 'urgent');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('pending', 'assigned', 'in_progress', 'completed', 'closed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."photo_owner_type" AS ENUM('order', 'inspectionResult');--> statement-breakpoint
+CREATE TABLE "installation" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"token_key" text NOT NULL,
+	"setup_code" text
+);
+--> statement-breakpoint
+CREATE TABLE "properties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"last_order_number" bigint DEFAULT 0 NOT NULL,
+	"open_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"account_key" text NOT NULL,
+	"phone_key" text,
+	"password_hash" text NOT NULL,
+	"must_change_password" boolean DEFAULT true NOT NULL,
+	"roles" "staff_role"[] NOT NULL,
+	"trades" "order_type"[] DEFAULT '{}' NOT NULL,
+	"property_ids" uuid[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"locale" "locale",
+	"theme" "theme" DEFAULT 'system' NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wrong_guesses" (
+	"key" text PRIMARY KEY NOT NULL,
+	"times" bigint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"action" text NOT NULL,
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"assignee_id" uuid,
+	"assignee_name" text,
+	"changes" json,
+	"attempted_action" text,
+	"reason" text,
+	"payment" json,
+	"order_updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"search_text" text NOT NULL,
+	"number" text NOT NULL,
+	"type" "order_type" NOT NULL,
+	"status" "order_status" NOT NULL,
+	"priority" "order_priority" NOT NULL,
+	"location" text NOT NULL,
+	"description" text NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"creator_name" text NOT NULL,
+	"assignee_id" uuid,
+	"assignee_name" text,
+	"customer_name" text,
+	"customer_unit" text,
+	"customer_phone" text,
+	"is_paid" boolean NOT NULL,
+	"amount_cents" integer,
+	"payment_status" "order_payment_state" NOT NULL,
+	"result" text,
+	"cancel_reason" text,
+	"hold_reason" text,
+	"equipment_id" uuid,
+	"source_order_id" uuid,
+	"inspection_result_id" uuid,
+	"photos" json NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"first_dispatched_at" timestamp (3) with time zone,
+	"dispatched_at" timestamp (3) with time zone,
+	"accepted_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"owner_type" "photo_owner_type",
+	"owner_id" uuid,
+	"mime" text NOT NULL,
+	"digest" text NOT NULL,
+	"file_key" text NOT NULL,
+	"thumbnail_key" text NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "write_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "properties_by_code" ON "properties" USING btree (lower("code"));--> statement-breakpoint
+CREATE INDEX "sign_ins_live" ON "sign_ins" USING btree ("user_id") WHERE "sign_ins"."ended_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "users_by_account" ON "users" USING btree ("account_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_by_phone" ON "users" USING btree ("phone_key");--> statement-breakpoint
+CREATE INDEX "users_by_revision" ON "users" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "users_by_property" ON "users" USING gin ("property_ids") WITH (fastupdate=false);--> statement-breakpoint
+CREATE UNIQUE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","revision");--> statement-breakpoint
+CREATE INDEX "orders_by_arrival" ON "orders" USING btree ("property_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_type" ON "orders" USING btree ("property_id","type","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("property_id","status","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_priority" ON "orders" USING btree ("property_id","priority","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_assigneeid" ON "orders" USING btree ("property_id","assignee_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_creatorid" ON "orders" USING btree ("property_id","creator_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_paymentstatus" ON "orders" USING btree ("property_id","payment_status","received_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_creation" ON "orders" USING btree ("property_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_by_revision" ON "orders" USING btree ("property_id","revision");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("property_id","revision") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress', 'completed');--> statement-breakpoint
+CREATE INDEX "orders_unfinished" ON "orders" USING btree ("property_id","due_at") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress');--> statement-breakpoint
+CREATE INDEX "photos_unnamed" ON "photos" USING btree ("uploaded_at") WHERE "photos"."owner_id" is null;

@@ -1,0 +1,57 @@
+import { Refusal, SECOND } from '@lanetend/rules';
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+
+import { AppModule } from './app.module.js';
+import { SignInGuard } from './modules/accounts/controllers/sign-in.guard.js';
+import {
+  compressReplies,
+  neverCache,
+  parseJson,
+  securityHeaders,
+} from './shared/http/middleware.js';
+import { serveOpenApi } from './shared/http/openapi.js';
+import { RefusalFilter } from './shared/http/refusal.filter.js';
+import { UploadSizeGuard } from './shared/http/uploads.js';
+import { serveWebApp } from './shared/http/web-app.js';
+import { logRequests } from './shared/logger.js';
+
+/** The whole server, not yet listening. */
+export async function createApp({ settings, database, logger, overrides }) {
+  const app = await NestFactory.create(
+    AppModule.register({ settings, database, logger, overrides }),
+    {
+      abortOnError: false,
+      bodyParser: false,
+      logger: false,
+      // `/orders/report` wins over `/orders/:id`, whichever module declares it.
+      routeResolutionStrategy: 'specificity',
+    },
+  );
+
+  app.set('trust proxy', settings.trustProxy);
+  app.set('etag', false);
+  app.use(securityHeaders(), compressReplies());
+  app.use('/api', logRequests(logger), neverCache, parseJson());
+  app.use(serveWebApp());
+
+  app.setGlobalPrefix('api');
+  app.useGlobalGuards(app.get(UploadSizeGuard), app.get(SignInGuard));
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({
+      exceptionFactory: (issues) => new Refusal('invalid', { issues }),
+    }),
+  );
+  app.useGlobalFilters(new RefusalFilter(logger));
+  serveOpenApi(app);
+
+  // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
+  app.getHttpServer().keepAliveTimeout = 125 * SECOND;
+  return app;
+}
+
+/** Stops listening, gives open requests `grace` milliseconds, and closes the database. */
+export async function stopApp(app, grace) {
+  const cutOff = setInterval(() => app.getHttpServer().closeAllConnections(), grace);
+  await app.close().finally(() => clearInterval(cutOff));
+}

@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+
+import { AccountsModule } from './modules/accounts/accounts.module.js';
+import { AdminModule } from './modules/admin/admin.module.js';
+import { OrdersModule } from './modules/orders/orders.module.js';
+import { PhotosModule } from './modules/photos/photos.module.js';
+import { SharedModule } from './shared/shared.module.js';
+
+// prettier-ignore
+const DOMAINS = [
+  AccountsModule,
+  AdminModule,
+  OrdersModule,
+  PhotosModule,
+];
+
+@Module({ imports: DOMAINS })
+export class AppModule {
+  /** `surroundings` is what `SharedModule.register` takes. */
+  static register(surroundings) {
+    return { module: AppModule, imports: [SharedModule.register(surroundings)] };
+  }
+}

@@ -1,0 +1,26 @@
+import { Command } from 'commander';
+
+import { OperatorError } from '../shared/config/operator-error.js';
+import { VERSION } from '../shared/config/package.js';
+import { isDiskFull } from '../shared/errors.js';
+import { serveCommand } from './serve.command.js';
+
+// prettier-ignore
+const COMMANDS = [
+  serveCommand,
+];
+
+export async function runCommandLine(argv) {
+  const program = new Command('lanetend')
+    .description('Work orders and inspections for property-management teams')
+    .version(VERSION);
+  for (const command of COMMANDS) program.addCommand(command);
+
+  try {
+    await program.parseAsync(argv);
+  } catch (error) {
+    if (error instanceof OperatorError) program.error(error.message);
+    if (isDiskFull(error)) program.error('The disk is full. Free some space and try again.');
+    throw error;
+  }
+}

@@ -1,0 +1,79 @@
+import { OPEN_STATUSES, PERIODS, UNFINISHED_STATUSES } from '@lanetend/rules';
+import { Injectable } from '@nestjs/common';
+import { and, desc, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+
+import { scopeOf } from '../../../shared/access.js';
+import { Repository } from '../../../shared/db/repository.js';
+import { anyOf, arrayParam, containsText } from '../../../shared/db/sql.js';
+import { orders, statusIn, VALUE_FILTERS } from '../schemas/orders.schema.js';
+import { LISTED_ORDER, WHOLE_ORDER } from './order-columns.js';
+
+const { id, revision, createdAt, receivedAt } = orders;
+const LATEST_FIRST = [desc(receivedAt), desc(id)];
+
+// An order is received no earlier than it is created, and a bounded time later. Saying so lets the
+// index that sorts the list skip to the right days.
+const createdFrom = (start) => and(gte(createdAt, start), gte(receivedAt, start));
+const createdUntil = (end) =>
+  and(
+    lte(createdAt, end),
+    lte(receivedAt, sql`${end}::timestamptz + ${`${PERIODS.oldestDraftTime} ms`}::interval`),
+  );
+
+function matching({ start, end, overdueAt, q, cursor, ...values }) {
+  const conditions = [
+    ...VALUE_FILTERS.map((name) => values[name] && anyOf(orders[name], values[name])),
+    start && createdFrom(start),
+    end && createdUntil(end),
+    overdueAt && and(statusIn(orders, UNFINISHED_STATUSES), lt(orders.dueAt, overdueAt)),
+    q && containsText(orders.searchText, q),
+    cursor && sql`(${receivedAt}, ${id}) < ${cursor}`,
+  ];
+  return and(...conditions.filter(Boolean));
+}
+
+@Injectable()
+export class OrderListsRepository extends Repository {
+  #changes = unionAll(
+    this.#changed(and(lte(revision, sql.placeholder('joinedAt')), statusIn(orders, OPEN_STATUSES))),
+    this.#changed(gt(revision, sql.placeholder('joinedAt'))),
+  ).prepare('orders_changes');
+
+  /** The latest `count` orders that match. */
+  latest(scope, filters, count) {
+    const latestOf = (oneProperty, columns) =>
+      this.select(oneProperty, orders, columns)
+        .where(matching(filters))
+        .orderBy(...LATEST_FIRST)
+        .limit(count);
+    if (scope.propertyIds.length === 1) return latestOf(scope, LISTED_ORDER);
+
+    // An index is in order only within a property, so take the latest of each and merge them.
+    const chosenIds = sql`select candidate.id
+      from unnest(${arrayParam(scope.propertyIds)}::uuid[]) as property(id),
+        lateral ${latestOf(scopeOf(sql`property.id`), { id, receivedAt })} as candidate
+      order by candidate.received_at desc, candidate.id desc limit ${count}`;
+    return this.unscoped
+      .select(LISTED_ORDER)
+      .from(orders)
+      .where(sql`${id} = any(array(${chosenIds}))`)
+      .orderBy(...LATEST_FIRST);
+  }
+
+  /**
+   * The next `count` orders by revision, after `reached`. Those that had ended by the revision
+   * `joinedAt` are left out. One statement reads them, so they are of one moment.
+   */
+  async changes(propertyId, { reached, joinedAt }, count) {
+    const changed = await this.#changes.execute({ propertyId, reached, joinedAt, count });
+    return changed.sort((a, b) => a.revision - b.revision).slice(0, count);
+  }
+
+  #changed(condition) {
+    return this.select(scopeOf(sql.placeholder('propertyId')), orders, WHOLE_ORDER)
+      .where(and(gt(revision, sql.placeholder('reached')), condition))
+      .orderBy(revision)
+      .limit(sql.placeholder('count'));
+  }
+}

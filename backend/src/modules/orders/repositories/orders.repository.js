@@ -1,0 +1,65 @@
+import { HELD_STATUSES, orderSearchText } from '@lanetend/rules';
+import { Injectable } from '@nestjs/common';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository.js';
+import { placeholdersFor } from '../../../shared/db/sql.js';
+import { properties } from '../../accounts/schemas/accounts.schema.js';
+import { orderEvents, orders, statusIn } from '../schemas/orders.schema.js';
+import { WHOLE_ORDER } from './order-columns.js';
+
+const GIVEN_ORDER = placeholdersFor(getTableColumns(orders));
+const GIVEN_EVENT = placeholdersFor(getTableColumns(orderEvents), 'event.');
+const hasGivenId = eq(orders.id, sql.placeholder('id'));
+
+function valuesOf(order) {
+  const event = { ...order.events.at(-1), revision: order.revision };
+  const eventValues = Object.entries(event).map(([key, value]) => [`event.${key}`, value]);
+  return { ...order, searchText: orderSearchText(order), ...Object.fromEntries(eventValues) };
+}
+
+@Injectable()
+export class OrdersRepository extends Repository {
+  #find = this.select(GIVEN_SCOPE, orders, WHOLE_ORDER).where(hasGivenId).prepare('orders_find');
+
+  #lockProperty = this.select(GIVEN_SCOPE, orders, { propertyId: properties.id })
+    .innerJoin(properties, eq(properties.id, orders.propertyId))
+    .where(hasGivenId)
+    .for('no key update', { of: properties })
+    .prepare('orders_lock_property');
+
+  #add = this.#withEvent(this.insert(orders).values(GIVEN_ORDER)).prepare('orders_add');
+
+  #save = this.#withEvent(this.update(orders).set(GIVEN_ORDER).where(hasGivenId)).prepare(
+    'orders_save',
+  );
+
+  find({ propertyIds }, id) {
+    return firstRow(this.#find.execute({ propertyIds, id }));
+  }
+
+  lockPropertyOf({ propertyIds }, id) {
+    return firstRow(this.#lockProperty.execute({ propertyIds, id }));
+  }
+
+  heldBy(scope, assigneeId) {
+    return this.select(scope, orders, WHOLE_ORDER)
+      .where(and(eq(orders.assigneeId, assigneeId), statusIn(orders, HELD_STATUSES)))
+      .orderBy(orders.receivedAt);
+  }
+
+  /** Stores a new order with its first event. */
+  async add(order) {
+    await this.#add.execute(valuesOf(order));
+  }
+
+  /** Stores an order as it now is, with its last event. */
+  async save(order) {
+    await this.#save.execute(valuesOf(order));
+  }
+
+  #withEvent(orderWrite) {
+    const written = this.unscoped.$with('written').as(orderWrite);
+    return this.unscoped.with(written).insert(orderEvents).values(GIVEN_EVENT);
+  }
+}

@@ -1,0 +1,45 @@
+import { Refusal } from '@lanetend/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { narrowScope } from '../../../shared/access.js';
+import { toCursor } from '../../../shared/http/paging.js';
+import { PropertiesService } from '../../accounts/services/properties.service.js';
+import { OrderListsRepository } from '../repositories/order-lists.repository.js';
+
+/**
+ * The feed that keeps a phone's copy of a property up to date. A property's writes commit in the
+ * order of their revisions, and a changed order moves to the end, so reading by revision misses
+ * nothing. A cursor also keeps the revision at which its reader joined: orders that had ended by
+ * then are of no use to them, and any that ends later may be in their copy.
+ */
+@Injectable()
+@Dependencies(PropertiesService, OrderListsRepository)
+export class OrderChangesService {
+  constructor(properties, lists) {
+    this.properties = properties;
+    this.lists = lists;
+  }
+
+  async read(actor, { propertyId, cursor, limit }) {
+    const now = await this.properties.overview(narrowScope(actor, propertyId));
+    const [{ revision: latest }] = now.items;
+
+    const [epoch, cursorPropertyId, joinedAt, reached] = cursor ?? [
+      now.epoch,
+      propertyId,
+      latest,
+      0,
+    ];
+    if (cursorPropertyId !== propertyId) throw Refusal.ofField('cursor', 'malformed');
+    if (epoch !== now.epoch || Math.max(joinedAt, reached) > latest) {
+      throw new Refusal('cursor_expired');
+    }
+
+    const rows = await this.lists.changes(propertyId, { reached, joinedAt }, limit + 1);
+    const items = rows.slice(0, limit);
+    const more = rows.length > limit;
+    const lastSent = items.at(-1)?.revision ?? reached;
+    const revision = more ? lastSent : Math.max(lastSent, latest);
+    return { items, cursor: toCursor([epoch, propertyId, joinedAt, revision]), revision, more };
+  }
+}

@@ -1,0 +1,10 @@
+import { prepareDataFolder } from '../files/data-folder.js';
+import { Database } from './database.js';
+import { openEmbedded } from './embedded.driver.js';
+import { openPostgres } from './postgres.driver.js';
+
+/** The database that the settings name, migrated. */
+export async function openDatabase({ dataDir, databaseUrl }) {
+  await prepareDataFolder(dataDir);
+  return new Database(await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir)));
+}

@@ -1,0 +1,7 @@
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+
+/** An error, then its cause, and so on. Drizzle wraps whatever the database throws. */
+export const causeChain = (error) => (error ? [error, ...causeChain(error.cause)] : []);
+
+export const isDiskFull = (error) =>
+  causeChain(error).some(({ code }) => DISK_FULL_CODES.includes(code));

@@ -1,0 +1,72 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createApp, stopApp } from '#backend/app.js';
+import { SetupService } from '#backend/modules/accounts/services/setup.service.js';
+import { readSettings } from '#backend/shared/config/settings.js';
+import { createLogger } from '#backend/shared/logger.js';
+import { PasswordHasher } from '#backend/shared/password-hasher.js';
+import { Clock } from '#backend/shared/time/clock.js';
+import { TimedJobs } from '#backend/shared/time/timed-jobs.js';
+
+import { controlRoutes } from './control-routes.js';
+import { MovableClock } from './movable-clock.js';
+import { OrderRefuser } from './order-refuser.js';
+import { openThrowawayDatabase } from './throwaway-database.js';
+
+class QuickHasher extends PasswordHasher {
+  cost = 4;
+}
+
+const errorsOnly = () => createLogger(process.stderr).child({}, { level: 'error' });
+
+/**
+ * The real server on a throwaway database and folder. Timed jobs run only when asked.
+ * - `env`: settings, as in the environment.
+ * - `overrides`: Nest providers that replace shared ones.
+ * - `controls`: more functions to offer as methods and as control routes.
+ */
+export async function startStandIn({ env, overrides = [], controls, logger = errorsOnly() } = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'lanetend-standin-'));
+  const settings = readSettings({ PORT: '0', ...env, LANETEND_DATA_DIR: dataDir });
+  const { database, discard } = await openThrowawayDatabase();
+  const clock = new MovableClock(settings);
+  const refuser = new OrderRefuser();
+
+  const app = await createApp({
+    settings,
+    database,
+    logger,
+    overrides: [
+      { provide: Clock, useValue: clock },
+      { provide: PasswordHasher, useClass: QuickHasher },
+      ...overrides,
+    ],
+  });
+  const allControls = {
+    advanceClock: (milliseconds) => clock.advance(milliseconds),
+    runJobs: (...names) => app.get(TimedJobs).runNow(...names),
+    refuseOrder: (fields) => refuser.refuse(fields),
+    stopRefusing: () => refuser.stop(),
+    ...controls,
+  };
+  app.useGlobalInterceptors(refuser);
+  app.use('/api/standin', controlRoutes(allControls));
+  await app.listen(settings.port, settings.host);
+
+  return {
+    url: await app.getUrl(),
+    setupCode: await app.get(SetupService).unusedCode(),
+    app,
+    clock,
+    database,
+    dataDir,
+    ...allControls,
+    async stop() {
+      await stopApp(app, 50);
+      await discard?.();
+      await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './caller.js';
+export * from './office.js';
+export * from './orders.js';
+export * from './photos.js';
+export * from './server-process.js';
