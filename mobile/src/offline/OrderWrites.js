@@ -1,6 +1,6 @@
 import {
   actionInput,
-  isAside,
+  lastChangeOf,
   orderInput,
   parseInput,
   toInstant,
@@ -26,7 +26,7 @@ const SUBJECT_FIELDS = [
 
 /** An action rests on the last change that its author saw, sent or not. */
 function baseFor(order) {
-  const last = order.events.findLast((event) => !isAside(event.action));
+  const last = lastChangeOf(order);
   return last.syncState ? { afterEventId: last.id } : { baseUpdatedAt: order.updatedAt };
 }
 

@@ -1,3 +1,5 @@
+import { takesInput } from '@lanetend/rules';
+
 import { canRaiseAnew, raiseAnew } from '../offline/raiseAnew';
 import { currentWorkspace } from './sessionStore';
 import { sendAtOnce } from './submitStore';
@@ -17,8 +19,11 @@ export const draftItem = (itemId) => currentWorkspace().outbox.get(itemId);
 /** The order as it stands before a queued action, which is what correcting that action starts from. */
 export const orderBefore = (item) => currentWorkspace().repairs.orderBefore(item);
 
+const isCorrectableAction = (item) =>
+  item.kind === 'action' && takesInput(item.input.action) && Boolean(orderBefore(item));
+
 export const canCorrect = (item) =>
-  !item.sent && (item.kind === 'order' || (item.kind === 'action' && Boolean(orderBefore(item))));
+  !item.sent && (item.kind === 'order' || isCorrectableAction(item));
 
 export const mayApplyAgain = (draft) => currentWorkspace()?.repairs.canApplyAgain(draft.id);
 

@@ -11,7 +11,8 @@ const changedAmong = (fields) => (order, values) =>
 export const editChanges = (order, values) =>
   changedAmong(editableFields)(order, { ...values, dueAt: values.dueAt ?? undefined });
 
-const chargeChanges = (order, { isPaid, amountCents }) =>
+/** The same for a `reprice`. */
+export const chargeChanges = (order, { isPaid, amountCents }) =>
   changedAmong(chargeFields)(order, { isPaid, amountCents: isPaid ? amountCents : null });
 
 /** The actions that turn an order into what a parsed `orderInput` describes. */

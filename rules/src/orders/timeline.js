@@ -10,11 +10,13 @@ export function creationTime(claimed, now) {
   return toInstant(time <= now && time >= now - PERIODS.oldestDraftTime ? time : now);
 }
 
+/** The latest event that changed the order, which comments and reminders do not. */
+export const lastChangeOf = (order) => order.events.findLast((event) => !isAside(event.action));
+
 /** Pulls a phone's time into the span between the order's previous action and now. */
 export function eventTime(order, claimed, now) {
-  const previous = order.events.findLast((event) => !isAside(event.action));
   const time = claimed ? Math.min(Date.parse(claimed), now) : now;
-  return toInstant(Math.max(time, Date.parse(previous.at)));
+  return toInstant(Math.max(time, Date.parse(lastChangeOf(order).at)));
 }
 
 export const arrivedLate = (event) =>

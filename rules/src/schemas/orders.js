@@ -26,17 +26,26 @@ export const orderInput = z
     { when: isObject },
   );
 
+const contentOf = (action) => ({
+  id: field.id,
+  action: z.literal(action),
+  note: field.note,
+  photoIds: field.photoIds.nullish(),
+  ...ORDER_ACTIONS[action].needs,
+});
+
 const inputOf = (action) =>
   z.object({
-    id: field.id,
-    action: z.literal(action),
+    ...contentOf(action),
     baseUpdatedAt: field.instant.nullish(),
     afterEventId: field.id.nullish(),
     at: field.instant.nullish(),
-    note: field.note,
-    photoIds: field.photoIds.nullish(),
-    ...ORDER_ACTIONS[action].needs,
   });
+
+const commentSaysSomething = z.refine((input) => input.action !== 'comment' || hasContent(input), {
+  error: 'required',
+  path: ['note'],
+});
 
 export const actionInput = z
   .discriminatedUnion('action', USER_ACTIONS.map(inputOf))
@@ -44,7 +53,18 @@ export const actionInput = z
     error: 'malformed',
     path: ['baseUpdatedAt'],
   })
-  .refine((input) => input.action !== 'comment' || hasContent(input), {
-    error: 'required',
-    path: ['note'],
-  });
+  .check(commentSaysSomething);
+
+/** What one action's form holds: no base, and in `changes` every field shown, changed or not. */
+export const actionFormInput = (action) =>
+  z
+    .object(contentOf(action))
+    .check(commentSaysSomething)
+    .superRefine(
+      ({ changes }, context) =>
+        missingFieldIssues(changes ?? {}, 'changes.').forEach((issue) => context.addIssue(issue)),
+      { when: isObject },
+    );
+
+/** Whether an action has anything to fill in. The others take one tap. */
+export const takesInput = (action) => action === 'comment' || Boolean(ORDER_ACTIONS[action]?.needs);

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { forgetForm, savedForm, saveForm } from '../../stores/savedForms';
 import { newId } from '../../utils/ids';
@@ -8,35 +8,74 @@ import { useSchemaForm } from '../forms';
 // A full phone must not interrupt typing. It is reported when the form is saved.
 const quietly = (promise) => Promise.allSettled([promise]);
 
+const asTheyAre = (values) => values;
+
+const addsTo = (defaultValues, values) =>
+  JSON.stringify({ ...defaultValues, ...values }) !== JSON.stringify(defaultValues);
+
 /**
  * `useSchemaForm` for a form that survives being left, a reload and a kill: its values are kept on
  * the phone under `key` as they are typed. Its input gets the `id` of the write that it becomes.
+ * `basis`, the record that it was opened on, is kept beside them, and `restore(values, basis)` can
+ * carry them over to a record that has changed since.
  */
 export default function useSavedForm(
   key,
-  { defaultValues, toInput = (values) => values, onSubmit, ...options },
+  { defaultValues, basis, restore = asTheyAre, toInput = asTheyAre, onSubmit, ...options },
 ) {
   const { name, params } = useRoute();
-  const [restored, setRestored] = useState(() => savedForm(key)?.values);
+  const [restored, setRestored] = useState(() => {
+    const saved = savedForm(key);
+    const values = saved && restore(saved.values, saved.basis);
+    return addsTo(defaultValues, values) ? values : undefined;
+  });
+  // A save that fails half way is tried again under the same id.
+  const writeId = useRef(null);
+  const unfinishedWork = useRef(null);
 
   const form = useSchemaForm({
     ...options,
     defaultValues: { ...defaultValues, ...restored },
-    toInput: (values) => ({ id: savedForm(key)?.id ?? newId(), ...toInput(values) }),
+    toInput(values) {
+      writeId.current = savedForm(key)?.id ?? writeId.current ?? newId();
+      return { id: writeId.current, ...toInput(values) };
+    },
     async onSubmit(input, values) {
       await onSubmit(input, values);
+      writeId.current = null;
       await quietly(forgetForm(key));
     },
   });
 
   const { getValues, watch } = form;
-  const keep = useCallback(
-    (more) => quietly(saveForm(key, { values: getValues(), route: { name, params }, ...more })),
-    [getValues, key, name, params],
-  );
+  const keep = (more) =>
+    quietly(saveForm(key, { values: getValues(), basis, route: { name, params }, ...more }));
+  const isFilledIn = () => addsTo(defaultValues, getValues());
 
-  useEffect(() => watch((_values, change) => change.name && keep()).unsubscribe, [keep, watch]);
+  const noteChange = useEffectEvent(() => (isFilledIn() ? keep() : quietly(forgetForm(key))));
+  useEffect(() => watch((_values, change) => change.name && noteChange()).unsubscribe, [watch]);
   useEffect(() => () => void quietly(saveForm(key, { route: undefined })), [key]);
+
+  /** Calls `open`, for the camera or the gallery, behind which the system may kill the app. */
+  async function awaitPhoto(field, open) {
+    await keep({ awaitsPhoto: field });
+    try {
+      return await open();
+    } finally {
+      await quietly(isFilledIn() ? saveForm(key, { awaitsPhoto: undefined }) : forgetForm(key));
+    }
+  }
+
+  /** Has a tap on Save wait for `work`, such as a photo that is still being shrunk. */
+  function submitAfter(work) {
+    unfinishedWork.current = Promise.allSettled([unfinishedWork.current, work]);
+    return work;
+  }
+
+  async function submit() {
+    await unfinishedWork.current;
+    return form.submit();
+  }
 
   function startAfresh() {
     form.reset(defaultValues);
@@ -44,5 +83,5 @@ export default function useSavedForm(
     return forgetForm(key);
   }
 
-  return { ...form, keep, wasRestored: Boolean(restored), startAfresh };
+  return { ...form, submit, submitAfter, awaitPhoto, wasRestored: Boolean(restored), startAfresh };
 }

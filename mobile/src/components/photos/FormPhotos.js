@@ -12,8 +12,8 @@ import PhotoGrid from './PhotoGrid';
 import useCamera from './useCamera';
 
 /**
- * A form's photos. Where its value is a list of ids it takes up to nine; otherwise it holds one id,
- * which a new shot replaces. `cameraOnly` leaves the gallery out.
+ * The photos of a `useSavedForm`. Where its value is a list of ids it takes up to nine; otherwise it
+ * holds one id, which a new shot replaces. `cameraOnly` leaves the gallery out.
  */
 export default function FormPhotos({ name, cameraOnly = false, ...frame }) {
   return (
@@ -34,7 +34,7 @@ function Counter({ photoIds }) {
 
 function PhotoPicker({ name, value, onChange, cameraOnly }) {
   const { t } = useI18n();
-  const { getValues, keep } = useEnclosingForm();
+  const { getValues, awaitPhoto, submitAfter } = useEnclosingForm();
   const { shoot, viewfinder } = useCamera();
   const [denied, setDenied] = useState(false);
 
@@ -42,24 +42,24 @@ function PhotoPicker({ name, value, onChange, cameraOnly }) {
   const photoIds = several ? value : [value].filter(Boolean);
   const room = several ? LIMITS.photos - value.length : 1;
 
+  async function add(shots) {
+    for (const shot of shots.slice(0, room)) {
+      const id = await keepShot(shot);
+      onChange(withPhoto(getValues(name), id));
+    }
+    if (shots.length > room) {
+      showToast({ tone: 'warning', title: t('photos.tooMany', { limit: LIMITS.photos }) });
+    }
+  }
+
   async function addFrom(source) {
-    // The system may kill the app while the camera is in front.
-    await keep?.({ awaitsPhoto: name });
     try {
-      const shots = await source(room);
+      const shots = await awaitPhoto(name, () => source(room));
       setDenied(false);
-      for (const shot of shots.slice(0, room)) {
-        const id = await keepShot(shot);
-        onChange(withPhoto(getValues(name), id));
-      }
-      if (shots.length > room) {
-        showToast({ tone: 'warning', title: t('photos.tooMany', { limit: LIMITS.photos }) });
-      }
+      await submitAfter(add(shots));
     } catch (failure) {
       if (failure.code !== 'camera_denied') throw failure;
       setDenied(true);
-    } finally {
-      await keep?.({ awaitsPhoto: undefined });
     }
   }
 
@@ -76,6 +76,7 @@ function PhotoPicker({ name, value, onChange, cameraOnly }) {
   return (
     <Column gap="sm">
       <PhotoGrid
+        layout="roomy"
         photoIds={photoIds}
         onRemove={several && ((id) => onChange(value.filter((other) => other !== id)))}
       />

@@ -1,0 +1,59 @@
+import { arrivedLate, formatYuan } from '@lanetend/rules';
+
+import { getI18n } from '../../../i18n';
+
+const FREEING = ['hand_back', 'release'];
+
+/** Gives each event a `name`: its action, or `reassign` for a dispatch of an order that was held. */
+export function nameEvents(events) {
+  let held = false;
+  return events.map((event) => {
+    const name = event.action === 'dispatch' && held ? 'reassign' : event.action;
+    held = event.action === 'dispatch' || (held && !FREEING.includes(event.action));
+    return { ...event, name };
+  });
+}
+
+export const wordHeadline = ({ name, assigneeName, payment }) =>
+  getI18n().t(`order.did.${name}`, {
+    name: assigneeName,
+    amount: payment && formatYuan(payment.amountCents),
+  });
+
+/** Who did it and when, and when the office got it if that was much later. */
+export function wordByline(event) {
+  const { t, formatInstant } = getI18n();
+  const arrival =
+    !event.syncState &&
+    arrivedLate(event) &&
+    t('order.timeline.arrived', { time: formatInstant(event.receivedAt) });
+  return [event.actorName, formatInstant(event.at), arrival].filter(Boolean).join(' · ');
+}
+
+/** Why the event came about, where nobody chose it. */
+export function wordCause({ attemptedAction, reason, assigneeName }) {
+  const { t } = getI18n();
+  if (reason) return t(`order.timeline.released.${reason}`, { name: assigneeName });
+  if (!attemptedAction) return null;
+  return t('order.timeline.attempted', { action: t(`vocabulary.action.${attemptedAction}`) });
+}
+
+/** One side of a change to a field. */
+export function wordValue(field, value) {
+  const { t, formatInstant } = getI18n();
+  if (value == null) return t('order.timeline.none');
+  switch (field) {
+    case 'type':
+      return t(`vocabulary.orderType.${value}`);
+    case 'priority':
+      return t(`vocabulary.priority.${value}`);
+    case 'dueAt':
+      return formatInstant(value);
+    case 'isPaid':
+      return t(value ? 'order.timeline.yes' : 'order.timeline.no');
+    case 'amountCents':
+      return formatYuan(value);
+    default:
+      return value;
+  }
+}
