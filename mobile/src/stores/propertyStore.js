@@ -1,7 +1,9 @@
 import { isOpen } from '@lanetend/rules';
+import { useMemo } from 'react';
 
 import { getI18n } from '../i18n';
 import { oncePerObject } from '../utils/oncePerObject';
+import { prepareCatalogue } from '../utils/properties/catalogue';
 import { labelsOf } from '../utils/properties/labels';
 import { announce } from './noticeStore';
 import { rememberedStore } from './rememberedStore';
@@ -16,23 +18,33 @@ const byId = oncePerObject((properties) => new Map(properties.map((each) => [eac
 
 const soleOf = (properties) => (properties.length === 1 ? properties[0] : null);
 
-const countOpen = oncePerObject((orders) => {
-  const counts = new Map();
-  for (const { propertyId } of orders.filter(isOpen)) {
-    counts.set(propertyId, (counts.get(propertyId) ?? 0) + 1);
+function countOpen(properties, orders) {
+  const counts = new Map([[null, 0]]);
+  for (const { id } of properties) counts.set(id, 0);
+  for (const order of orders) {
+    if (!isOpen(order) || !counts.has(order.propertyId)) continue;
+    for (const id of [null, order.propertyId]) counts.set(id, counts.get(id) + 1);
   }
   return counts;
-});
+}
 
 export const useProperties = () => useWork(({ properties }) => properties);
 
 /** A `Map` of the user's properties. */
 export const usePropertiesById = () => byId(useProperties());
 
-export const usePropertyLabel = (id) => labelsOf(useProperties()).get(id);
+export function usePropertyLabel(id) {
+  const remembered = useChoice(({ chosen }) => (chosen?.id === id ? chosen?.name : undefined));
+  const label = useWork(({ properties }) => (id ? labelsOf(properties).get(id) : undefined));
+  return label ?? remembered;
+}
 
-/** A `Map` of how many orders are open in each property that has any. */
-export const useOpenCounts = () => useWork(({ orders }) => countOpen(orders));
+/** A `Map` of how many orders are open in each of the user's properties and, under null, in all. */
+export function useOpenCounts() {
+  const properties = useProperties();
+  const orders = useWork((work) => work.orders);
+  return useMemo(() => countOpen(properties, orders), [orders, properties]);
+}
 
 export const useRecentPropertyIds = () => useChoice(({ recentIds }) => recentIds);
 
@@ -86,4 +98,14 @@ export function watchChosenProperty({ refresher }) {
     }),
   ];
   return () => stoppers.forEach((stop) => stop());
+}
+
+/** A session service: sorts and indexes the names ahead of time, so that the picker opens at once. */
+export function keepPickerReady() {
+  // The picker tries again when it opens, and can do without.
+  const prepare = ({ properties }) => Promise.allSettled([prepareCatalogue(properties)]);
+  prepare(useWork.getState());
+  return useWork.subscribe(
+    (work, before) => work.properties !== before.properties && prepare(work),
+  );
 }

@@ -1,5 +1,5 @@
 import { onOtherTabWrite } from '../offline/device/otherTabs';
-import { watchChosenProperty } from './propertyStore';
+import { keepPickerReady, watchChosenProperty } from './propertyStore';
 import { keepFresh } from './refreshStore';
 import { watchReconnection } from './submitStore';
 
@@ -13,6 +13,7 @@ const followOtherTabs = (workspace) =>
 export const SESSION_SERVICES = [
   watchChosenProperty,
   keepFresh,
+  keepPickerReady,
   watchReconnection,
   followOtherTabs,
 ];

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useI18n } from '../../i18n';
 import { useProperties } from '../../stores/propertyStore';
+import { leadWith } from '../../utils/properties/sections';
 import { Button, Panel } from '../ui';
 import PropertyFinder from './PropertyFinder';
 
@@ -9,9 +10,19 @@ import PropertyFinder from './PropertyFinder';
 export default function PropertiesPicker({ properties, value, onChange, onClose }) {
   const { t } = useI18n();
   const own = useProperties();
-  // Those chosen at the opening lead the list, so that no row moves away from under a finger.
-  const [leadingIds] = useState(value);
   const chosenIds = new Set(value);
+
+  // Those chosen at the opening lead the list, so that no row moves away from under a finger.
+  const [chosenAtFirst] = useState(chosenIds);
+  const arrange = useCallback(
+    (catalogue) => {
+      const ids = catalogue
+        .map(({ property }) => property.id)
+        .filter((id) => chosenAtFirst.has(id));
+      return leadWith(catalogue, ids, [t('properties.chosen'), t('properties.others')]);
+    },
+    [chosenAtFirst, t],
+  );
 
   function mark(ids, chosen) {
     const marked = new Set(ids);
@@ -34,7 +45,7 @@ export default function PropertiesPicker({ properties, value, onChange, onClose 
     >
       <PropertyFinder
         properties={properties ?? own}
-        leadingIds={leadingIds}
+        arrange={arrange}
         chosenIds={chosenIds}
         onPress={(id) => mark([id], !chosenIds.has(id))}
         onMarkAll={mark}

@@ -1,34 +1,98 @@
-import { foldText } from '@lanetend/rules';
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import { Card, CardList, Column, SearchField, Text } from '../ui';
+import { columnWidth, space } from '../../theme';
+import { searchCatalogue } from '../../utils/properties/search';
+import FirstLoad from '../drafts/FirstLoad';
+import { Column, EmptyState, Placeholder, SearchField } from '../ui';
+import FinderTally from './FinderTally';
+import PropertyList from './PropertyList';
+import useCatalogue from './useCatalogue';
 
-/** A search field over the properties that match it. */
-export default function PropertyFinder({ properties, offersAll, chosenIds, onPress }) {
+/**
+ * A search field over the properties that match it. Until something is typed, the rows are those
+ * of `arrange(catalogue)`. With `onMarkAll(ids, chosen)`, several can be chosen.
+ */
+export default function PropertyFinder({ properties, arrange, chosenIds, onPress, onMarkAll }) {
   const { t } = useI18n();
+  const atDesk = useWindowDimensions().width > columnWidth.page;
   const [query, setQuery] = useState('');
-  const all = offersAll && !query ? [{ id: null, name: t('vocabulary.allProperties') }] : [];
-  const found = properties.filter(({ name }) => foldText(name).includes(foldText(query)));
+  const [listKey, setListKey] = useState(0);
+  const scrolled = useRef(false);
+
+  const catalogue = useCatalogue(properties);
+  const arranged = useMemo(() => catalogue && arrange(catalogue), [arrange, catalogue]);
+  const matches = useMemo(() => catalogue && searchCatalogue(catalogue, query), [catalogue, query]);
+  const listed = matches ?? catalogue;
+
+  // A list that has scrolled has shuffled its cells. A new one starts at the top, in reading order.
+  function search(text) {
+    if (scrolled.current) setListKey(listKey + 1);
+    scrolled.current = false;
+    setQuery(text);
+  }
+
   return (
     <>
-      <Column padded>
+      <View style={styles.search}>
         <SearchField
-          label={t('properties.search')}
-          value={query}
-          onChange={setQuery}
           testID="property-search"
+          label={t('properties.search')}
+          placeholder={t('properties.searchHint')}
+          value={query}
+          onChange={search}
+          autoFocus={atDesk}
+          spellCheck={false}
         />
-      </Column>
-      <CardList
-        data={[...all, ...found]}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item: { id, name } }) => (
-          <Card tone={chosenIds.has(id) && 'active'} onPress={() => onPress(id)}>
-            <Text testID={id ? 'property-name' : 'property-all'}>{name}</Text>
-          </Card>
-        )}
-      />
+      </View>
+      {catalogue?.length > 0 ? (
+        <PropertyList
+          key={listKey}
+          rows={matches ?? arranged}
+          chosenIds={chosenIds}
+          several={Boolean(onMarkAll)}
+          onPress={onPress}
+          onScroll={() => (scrolled.current = true)}
+          header={
+            listed.length > 0 ? (
+              <FinderTally
+                listed={listed}
+                searching={Boolean(matches)}
+                chosenIds={chosenIds}
+                onMarkAll={onMarkAll}
+              />
+            ) : null
+          }
+          empty={
+            <View role="alert" aria-live="polite">
+              <EmptyState
+                icon="magnify"
+                title={t('properties.noMatch')}
+                message={t('properties.noMatchLine')}
+              />
+            </View>
+          }
+        />
+      ) : (
+        <Column padded>
+          {properties.length > 0 ? (
+            <Placeholder />
+          ) : (
+            <FirstLoad>
+              <EmptyState
+                icon="office-building-outline"
+                title={t('properties.none')}
+                message={t('properties.ask')}
+              />
+            </FirstLoad>
+          )}
+        </Column>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.sm },
+});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useI18n } from '../../i18n';
 import {
@@ -6,6 +6,7 @@ import {
   useProperties,
   useRecentPropertyIds,
 } from '../../stores/propertyStore';
+import { leadWith } from '../../utils/properties/sections';
 import { Panel } from '../ui';
 import PropertyFinder from './PropertyFinder';
 
@@ -18,6 +19,17 @@ export default function PropertyPicker({ properties, value, onChange, onClose, a
   const chosenId = value || (allowAll && offered.length === 1 ? offered[0].id : null);
   const chosenIds = useMemo(() => new Set([chosenId]), [chosenId]);
 
+  // The current choice leads the recent ones, so it is in view however long the list is.
+  const arrange = useCallback(
+    (catalogue) => {
+      const headings = [t('properties.recent'), t('properties.others')];
+      const rows = leadWith(catalogue, [chosenId, ...recentIds], headings);
+      const all = { property: { id: null, name: t('vocabulary.allProperties') } };
+      return allowAll && rows.length > 1 ? [all, ...rows] : rows;
+    },
+    [allowAll, chosenId, recentIds, t],
+  );
+
   function choose(id) {
     if (id) noteRecentProperty(id);
     onClose();
@@ -28,8 +40,7 @@ export default function PropertyPicker({ properties, value, onChange, onClose, a
     <Panel title={t('properties.title')} onClose={onClose} scroll={false} testID="property-picker">
       <PropertyFinder
         properties={offered}
-        offersAll={allowAll && offered.length > 1}
-        leadingIds={recentIds}
+        arrange={arrange}
         chosenIds={chosenIds}
         onPress={choose}
       />
