@@ -2,6 +2,7 @@ CREATE TYPE "public"."locale" AS ENUM('zh', 'en');--> statement-breakpoint
 CREATE TYPE "public"."order_type" AS ENUM('customer', 'security', 'landscaping', 'cleaning', 'equipment', 'quality');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('dispatcher', 'field', 'steward', 'quality', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."file_owner_type" AS ENUM('equipment', 'contract');--> statement-breakpoint
 CREATE TYPE "public"."order_payment_state" AS ENUM('none', 'unpaid', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."order_priority" AS ENUM('low', 'normal', 'urgent');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending', 'assigned', 'in_progress', 'completed', 'closed', 'cancelled');--> statement-breakpoint
@@ -50,6 +51,35 @@ CREATE TABLE "users" (
 CREATE TABLE "wrong_guesses" (
 	"key" text PRIMARY KEY NOT NULL,
 	"times" bigint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "equipment" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"model" text,
+	"location" text,
+	"sort_key" text NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"owner_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "attachments_by_owner" PRIMARY KEY("owner_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"owner_type" "file_owner_type",
+	"title" text NOT NULL,
+	"mime" text NOT NULL,
+	"size" integer NOT NULL,
+	"file_key" text NOT NULL,
+	"unnamed_since" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "order_events" (
@@ -132,6 +162,10 @@ CREATE TABLE "write_receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -146,6 +180,9 @@ CREATE UNIQUE INDEX "users_by_account" ON "users" USING btree ("account_key");--
 CREATE UNIQUE INDEX "users_by_phone" ON "users" USING btree ("phone_key");--> statement-breakpoint
 CREATE INDEX "users_by_revision" ON "users" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "users_by_property" ON "users" USING gin ("property_ids") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("property_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "attachments_by_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "files_unnamed" ON "files" USING btree ("unnamed_since") WHERE "files"."unnamed_since" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","revision");--> statement-breakpoint
 CREATE INDEX "orders_by_arrival" ON "orders" USING btree ("property_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_type" ON "orders" USING btree ("property_id","type","received_at","id");--> statement-breakpoint

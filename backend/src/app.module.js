@@ -2,6 +2,8 @@ import { Module } from '@nestjs/common';
 
 import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AdminModule } from './modules/admin/admin.module.js';
+import { EquipmentModule } from './modules/equipment/equipment.module.js';
+import { FilesModule } from './modules/files/files.module.js';
 import { OrdersModule } from './modules/orders/orders.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { SharedModule } from './shared/shared.module.js';
@@ -10,6 +12,8 @@ import { SharedModule } from './shared/shared.module.js';
 const DOMAINS = [
   AccountsModule,
   AdminModule,
+  EquipmentModule,
+  FilesModule,
   OrdersModule,
   PhotosModule,
 ];

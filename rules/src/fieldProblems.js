@@ -13,6 +13,7 @@ export const FIELD_PROBLEMS = {
   taken: entry('This is already in use.', '已被使用，请换一个。'),
   unknown_record: entry('This does not belong to the property.', '所选内容不属于该项目。'),
   no_change: entry('Nothing has been changed.', '没有修改任何内容。'),
+  property_fixed: entry('The property cannot be changed once saved.', '保存后不能更换项目。'),
   bad_time: entry('This is not a valid date or time.', '日期或时间不正确。'),
   reversed_range: entry('The end cannot be before the start.', '结束日期不能早于开始日期。'),
   bad_phone: entry('This is not a valid phone number.', '电话号码不正确。'),
@@ -29,6 +30,10 @@ export const FIELD_PROBLEMS = {
   not_document: entry(
     'Use a PDF, or a JPEG, PNG or WebP image.',
     '请使用 PDF 文件，或 JPEG、PNG、WebP 图片。',
+  ),
+  file_unusable: entry(
+    'A file cannot be attached here. Remove it and add it again.',
+    '有文件不能用在这里，请移除后重新添加。',
   ),
   not_on_route: entry('This item is not on the task’s route.', '该巡检项不在这条巡检路线上。'),
   items_required: entry('Add at least one item.', '请至少添加一个巡检项。'),

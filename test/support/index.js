@@ -1,4 +1,6 @@
 export * from './caller.js';
+export * from './documents.js';
+export * from './equipment.js';
 export * from './office.js';
 export * from './orders.js';
 export * from './photos.js';
