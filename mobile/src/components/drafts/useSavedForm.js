@@ -31,7 +31,7 @@ export default function useSavedForm(
   });
   // A save that fails half way is tried again under the same id.
   const writeId = useRef(null);
-  const unfinishedWork = useRef(null);
+  const photosAdded = useRef(null);
 
   const form = useSchemaForm({
     ...options,
@@ -56,24 +56,25 @@ export default function useSavedForm(
   useEffect(() => watch((_values, change) => change.name && noteChange()).unsubscribe, [watch]);
   useEffect(() => () => void quietly(saveForm(key, { route: undefined })), [key]);
 
-  /** Calls `open`, for the camera or the gallery, behind which the system may kill the app. */
-  async function awaitPhoto(field, open) {
+  /** Notes the field while the camera is in front, since the system may kill the app behind it. */
+  async function awaitPhotos(field, add) {
     await keep({ awaitsPhoto: field });
     try {
-      return await open();
+      await add();
     } finally {
       await quietly(isFilledIn() ? saveForm(key, { awaitsPhoto: undefined }) : forgetForm(key));
     }
   }
 
-  /** Has a tap on Save wait for `work`, such as a photo that is still being shrunk. */
-  function submitAfter(work) {
-    unfinishedWork.current = Promise.allSettled([unfinishedWork.current, work]);
-    return work;
+  /** Runs `add`, which puts photos in a field. A tap on Save meanwhile waits for them. */
+  function whileAddingPhotos(field, add) {
+    const adding = awaitPhotos(field, add);
+    photosAdded.current = Promise.allSettled([photosAdded.current, adding]);
+    return adding;
   }
 
   async function submit() {
-    await unfinishedWork.current;
+    await photosAdded.current;
     return form.submit();
   }
 
@@ -83,5 +84,5 @@ export default function useSavedForm(
     return forgetForm(key);
   }
 
-  return { ...form, submit, submitAfter, awaitPhoto, wasRestored: Boolean(restored), startAfresh };
+  return { ...form, submit, whileAddingPhotos, wasRestored: Boolean(restored), startAfresh };
 }

@@ -6,7 +6,7 @@ import { useI18n } from '../../i18n';
 import { chooseFromGallery, keepShot, withPhoto } from '../../stores/photoActions';
 import { FormField } from '../forms';
 import { useEnclosingForm } from '../forms/Form';
-import { Button, Column, FieldFrame, Notice, Row, showToast, Text } from '../ui';
+import { Button, Column, FieldFrame, Notice, Row, showFailure, showToast, Text } from '../ui';
 import AllowCamera from './AllowCamera';
 import PhotoGrid from './PhotoGrid';
 import useCamera from './useCamera';
@@ -34,7 +34,7 @@ function Counter({ photoIds }) {
 
 function PhotoPicker({ name, value, onChange, cameraOnly }) {
   const { t } = useI18n();
-  const { getValues, awaitPhoto, submitAfter } = useEnclosingForm();
+  const { getValues, whileAddingPhotos } = useEnclosingForm();
   const { shoot, viewfinder } = useCamera();
   const [denied, setDenied] = useState(false);
 
@@ -42,10 +42,10 @@ function PhotoPicker({ name, value, onChange, cameraOnly }) {
   const photoIds = several ? value : [value].filter(Boolean);
   const room = several ? LIMITS.photos - value.length : 1;
 
+  /** One that cannot be read does not hold back the others. */
   async function add(shots) {
     for (const shot of shots.slice(0, room)) {
-      const id = await keepShot(shot);
-      onChange(withPhoto(getValues(name), id));
+      await keepShot(shot).then((id) => onChange(withPhoto(getValues(name), id)), showFailure);
     }
     if (shots.length > room) {
       showToast({ tone: 'warning', title: t('photos.tooMany', { limit: LIMITS.photos }) });
@@ -53,10 +53,9 @@ function PhotoPicker({ name, value, onChange, cameraOnly }) {
   }
 
   async function addFrom(source) {
+    setDenied(false);
     try {
-      const shots = await awaitPhoto(name, () => source(room));
-      setDenied(false);
-      await submitAfter(add(shots));
+      await whileAddingPhotos(name, async () => add(await source(room)));
     } catch (failure) {
       if (failure.code !== 'camera_denied') throw failure;
       setDenied(true);

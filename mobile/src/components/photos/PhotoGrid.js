@@ -36,6 +36,7 @@ export default function PhotoGrid({ photoIds, layout = 'compact', onRemove }) {
           </Tappable>
           {onRemove && (
             <Tappable
+              testID="remove-photo"
               label={t('photos.remove', { number: index + 1 })}
               onPress={() => onRemove(id)}
               style={styles.remover}
