@@ -3,6 +3,9 @@ CREATE TYPE "public"."order_type" AS ENUM('customer', 'security', 'landscaping',
 CREATE TYPE "public"."staff_role" AS ENUM('dispatcher', 'field', 'steward', 'quality', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
 CREATE TYPE "public"."file_owner_type" AS ENUM('equipment', 'contract');--> statement-breakpoint
+CREATE TYPE "public"."abnormal_type" AS ENUM('damaged', 'leak', 'dirty', 'safety', 'other');--> statement-breakpoint
+CREATE TYPE "public"."item_outcome" AS ENUM('normal', 'abnormal');--> statement-breakpoint
+CREATE TYPE "public"."route_frequency" AS ENUM('daily', 'weekly');--> statement-breakpoint
 CREATE TYPE "public"."order_payment_state" AS ENUM('none', 'unpaid', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."order_priority" AS ENUM('low', 'normal', 'urgent');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending', 'assigned', 'in_progress', 'completed', 'closed', 'cancelled');--> statement-breakpoint
@@ -80,6 +83,49 @@ CREATE TABLE "files" (
 	"size" integer NOT NULL,
 	"file_key" text NOT NULL,
 	"unnamed_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_results" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	"route_name" text NOT NULL,
+	"item_name" text NOT NULL,
+	"outcome" "item_outcome" NOT NULL,
+	"abnormal_type" "abnormal_type",
+	"note" text,
+	"photo_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"actor_name" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"linked_order_id" uuid,
+	"replaced" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"frequency" "route_frequency" NOT NULL,
+	"weekday" integer,
+	"assignee_id" uuid NOT NULL,
+	"items" json NOT NULL,
+	"active" boolean NOT NULL,
+	"next_due_date" date
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"route_name" text NOT NULL,
+	"items" json NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"finished_late" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "order_events" (
@@ -166,6 +212,14 @@ ALTER TABLE "equipment" ADD CONSTRAINT "equipment_property_id_properties_id_fk" 
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_results" ADD CONSTRAINT "inspection_results_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_results" ADD CONSTRAINT "inspection_results_task_id_inspection_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."inspection_tasks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_results" ADD CONSTRAINT "inspection_results_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_routes" ADD CONSTRAINT "inspection_routes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_routes" ADD CONSTRAINT "inspection_routes_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_tasks" ADD CONSTRAINT "inspection_tasks_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_tasks" ADD CONSTRAINT "inspection_tasks_route_id_inspection_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."inspection_routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_tasks" ADD CONSTRAINT "inspection_tasks_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +237,14 @@ CREATE INDEX "users_by_property" ON "users" USING gin ("property_ids") WITH (fas
 CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("property_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "attachments_by_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "files_unnamed" ON "files" USING btree ("unnamed_since") WHERE "files"."unnamed_since" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "inspection_results_standing" ON "inspection_results" USING btree ("task_id","item_id") WHERE not "inspection_results"."replaced";--> statement-breakpoint
+CREATE INDEX "inspection_results_findings" ON "inspection_results" USING btree ("property_id","due_date","at","id") WHERE not "inspection_results"."replaced" and "inspection_results"."outcome" = 'abnormal';--> statement-breakpoint
+CREATE INDEX "inspection_routes_by_property" ON "inspection_routes" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "inspection_routes_by_next_task" ON "inspection_routes" USING btree ("next_due_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "inspection_tasks_by_route" ON "inspection_tasks" USING btree ("route_id","due_date");--> statement-breakpoint
+CREATE INDEX "inspection_tasks_by_day" ON "inspection_tasks" USING btree ("property_id","due_date");--> statement-breakpoint
+CREATE INDEX "inspection_tasks_by_assignee" ON "inspection_tasks" USING btree ("assignee_id","due_date");--> statement-breakpoint
+CREATE INDEX "inspection_tasks_unfinished" ON "inspection_tasks" USING btree ("assignee_id") WHERE "inspection_tasks"."finished_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","revision");--> statement-breakpoint
 CREATE INDEX "orders_by_arrival" ON "orders" USING btree ("property_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_type" ON "orders" USING btree ("property_id","type","received_at","id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AdminModule } from './modules/admin/admin.module.js';
 import { EquipmentModule } from './modules/equipment/equipment.module.js';
 import { FilesModule } from './modules/files/files.module.js';
+import { InspectionRoundsModule } from './modules/inspections/inspections.module.js';
 import { OrdersModule } from './modules/orders/orders.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { SharedModule } from './shared/shared.module.js';
@@ -14,6 +15,7 @@ const DOMAINS = [
   AdminModule,
   EquipmentModule,
   FilesModule,
+  InspectionRoundsModule,
   OrdersModule,
   PhotosModule,
 ];

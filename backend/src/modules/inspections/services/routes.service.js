@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import { canHoldOrders, parseInput, Refusal, routeInput } from '@lanetend/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { found, narrowScope, requireDuty, scopeOf } from '../../../shared/access.js';
+import { Database } from '../../../shared/db/database.js';
+import { Clock } from '../../../shared/time/clock.js';
+import { AccountsService } from '../../accounts/services/accounts.service.js';
+import { PropertiesService } from '../../accounts/services/properties.service.js';
+import { RoutesRepository } from '../repositories/routes.repository.js';
+import { TasksRepository } from '../repositories/tasks.repository.js';
+import { firstDueDate, TaskScheduleService } from './task-schedule.service.js';
+
+const toReply = ({ assignee, ...route }) => ({
+  ...route,
+  itemIds: route.items.map(({ id }) => id),
+  assigneeName: assignee.name,
+  needsAssignee: !canHoldOrders(assignee, route.propertyId),
+});
+
+const withIds = (items) =>
+  items.map(({ name, equipmentId = null }) => ({ id: randomUUID(), name, equipmentId }));
+
+/**
+ * A change holds from the route's next task. Even today's stays as it is, because a phone with no
+ * signal may be half way through it. Only a new assignee takes over the unfinished tasks.
+ */
+@Injectable()
+@Dependencies(
+  Database,
+  Clock,
+  AccountsService,
+  PropertiesService,
+  RoutesRepository,
+  TasksRepository,
+  TaskScheduleService,
+)
+export class RoutesService {
+  constructor(database, clock, accounts, properties, routes, tasks, schedule) {
+    this.database = database;
+    this.clock = clock;
+    this.accounts = accounts;
+    this.properties = properties;
+    this.routes = routes;
+    this.tasks = tasks;
+    this.schedule = schedule;
+  }
+
+  async list(actor, { propertyId }) {
+    const scope = narrowScope(actor, propertyId);
+    requireDuty(actor, 'administer');
+    return { items: (await this.routes.list(scope)).map(toReply) };
+  }
+
+  add(actor, input) {
+    const scope = narrowScope(actor, input.propertyId);
+    requireDuty(actor, 'administer');
+    return this.database.transaction(async () => {
+      await this.properties.lock(scope);
+      await this.#checkAssignee(input);
+      const route = { active: true, ...input, items: withIds(input.items) };
+      const { id } = await this.routes.add(this.#scheduled(route));
+      return this.#readCaughtUp(scope, id);
+    });
+  }
+
+  async change(actor, id, patch) {
+    const { propertyId } = found(await this.routes.find(actor, id));
+    narrowScope(actor, patch.propertyId);
+    requireDuty(actor, 'administer');
+
+    const scope = scopeOf(propertyId);
+    return this.database.transaction(async () => {
+      await this.properties.lock(scope);
+      // The days up to now belong to the route as it was.
+      const before = await this.#readCaughtUp(scope, id);
+      const route = parseInput(routeInput, { ...before, ...patch });
+      if (route.propertyId !== propertyId) throw Refusal.ofField('propertyId', 'route_stays');
+
+      const changesHands = route.assigneeId !== before.assigneeId;
+      if (changesHands || (route.active && !before.active)) await this.#checkAssignee(route);
+      if (changesHands) await this.tasks.handOverUnfinished(id, route.assigneeId);
+
+      const items = patch.items ? withIds(route.items) : before.items;
+      await this.routes.change(id, this.#scheduled({ ...route, items }));
+      return this.#readCaughtUp(scope, id);
+    });
+  }
+
+  /** Counts from today, so the days on which a route was inactive get no tasks. */
+  #scheduled(route) {
+    return {
+      ...route,
+      weekday: route.frequency === 'weekly' ? route.weekday : null,
+      nextDueDate: firstDueDate(route, this.clock.today()),
+    };
+  }
+
+  async #checkAssignee({ assigneeId, propertyId }) {
+    const assignee = await this.accounts.find(assigneeId);
+    if (!assignee || !canHoldOrders(assignee, propertyId)) throw new Refusal('bad_assignee');
+  }
+
+  async #readCaughtUp(scope, id) {
+    await this.schedule.catchUp(scope);
+    return toReply(await this.routes.find(scope, id));
+  }
+}
