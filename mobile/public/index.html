@@ -44,6 +44,6 @@
   </head>
   <body>
     <noscript>请开启 JavaScript 后使用邻勤。Turn on JavaScript to use Lanetend.</noscript>
-    <div id="root"></div>
+    <main id="root"></main>
   </body>
 </html>

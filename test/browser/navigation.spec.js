@@ -85,3 +85,18 @@ test('any address opens with no connection once the app has been loaded', async 
   await page.goto('/more');
   await expect(page.getByTestId('profile')).toContainText(people.field.name);
 });
+
+test('a covered screen is hidden but keeps its layout, so that a list keeps its place', async ({
+  page,
+  people,
+  t,
+}) => {
+  const profile = page.getByTestId('profile');
+  const heightOfProfile = () => profile.evaluate((card) => card.offsetHeight);
+  await signIn(page, people.field, '/more');
+  const height = await heightOfProfile();
+
+  await button(page, t('account.changePassword.title')).click();
+  await expect(profile).toBeHidden();
+  expect(await heightOfProfile()).toBe(height);
+});

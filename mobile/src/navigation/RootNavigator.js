@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
-import { enableScreens } from 'react-native-screens';
 
 import { useI18n } from '../i18n';
 import { useTheme } from '../theme';
@@ -9,9 +8,6 @@ import { useTitleCount } from './counts';
 import { LINKING } from './linking';
 import { navigationRef } from './navigationRef';
 import RootStack from './RootStack';
-
-// On by default on phones. In a browser it keeps the hidden tabs out of the keyboard's reach.
-enableScreens();
 
 const toNavigationTheme = ({ scheme, colors }) => ({
   ...DefaultTheme,

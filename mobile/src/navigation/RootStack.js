@@ -4,21 +4,26 @@ import { memo } from 'react';
 import { useI18n } from '../i18n';
 import { useSession } from '../stores/sessionStore';
 import { gateOf } from './gates';
-import { withinBoundary } from './ScreenBoundary';
+import { HIDDEN_SCREENS } from './hiddenScreens';
+import screenLayout from './screenLayout';
 import TabNavigator from './TabNavigator';
 import useOwnRoutes from './useOwnRoutes';
 
 const Stack = createStackNavigator();
 
-// Without `flex` a card grows with its content in the browser, and nothing in it scrolls.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  detachPreviousScreen: HIDDEN_SCREENS.detach,
+  // Without `flex` a card grows with its content in the browser, and nothing in it scrolls.
+  cardStyle: { flex: 1 },
+};
 
 /** A screen outlives the sign-in while it slides away, and must not be drawn without its user. */
 function WhileSignedIn({ children }) {
   return useSession(({ phase }) => phase === 'signedIn') ? children : null;
 }
 
-const signedInLayout = (screen) => <WhileSignedIn>{withinBoundary(screen)}</WhileSignedIn>;
+const signedInLayout = (screen) => <WhileSignedIn>{screenLayout(screen)}</WhileSignedIn>;
 
 function RootStack() {
   const { t } = useI18n();
@@ -38,7 +43,7 @@ function RootStack() {
           name={name}
           component={component}
           getId={getId}
-          layout={gate ? withinBoundary : signedInLayout}
+          layout={gate ? screenLayout : signedInLayout}
           options={{ title: title && t(title), ...options }}
         />
       ))}

@@ -18,11 +18,6 @@ export default class ScreenBoundary extends Component {
   }
 }
 
-/** A navigator's `screenLayout`. */
-export const withinBoundary = ({ navigation, children }) => (
-  <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
-);
-
 function WayBack({ navigation, onRetry }) {
   const { t } = useI18n();
   return (

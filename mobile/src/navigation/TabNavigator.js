@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import useReopenInterruptedForm from '../components/drafts/useReopenInterruptedForm';
 import { useI18n } from '../i18n';
-import { withinBoundary } from './ScreenBoundary';
+import screenLayout from './screenLayout';
 import TabBar from './TabBar';
 import { TABS } from './tabs';
 
@@ -18,7 +18,7 @@ export default function TabNavigator() {
     <Tabs.Navigator
       tabBar={renderTabBar}
       backBehavior="history"
-      screenLayout={withinBoundary}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, component, title }) => (

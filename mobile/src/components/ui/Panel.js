@@ -13,6 +13,7 @@ import { cardSurface } from './Card';
 import IconButton from './IconButton';
 import ScrollArea from './ScrollArea';
 import Text from './Text';
+import useIsUncovered from './useIsUncovered';
 
 /**
  * A surface over the screen, placed at the `bottom` or the `center`. Back, Escape and a tap outside
@@ -32,6 +33,7 @@ export default function Panel({
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  const isUncovered = useIsUncovered();
   const atBottom = placement === 'bottom';
 
   const clearance = {
@@ -41,7 +43,7 @@ export default function Panel({
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && isUncovered}
       aria-label={title}
       animationType={motion.panel}
       onRequestClose={onClose}

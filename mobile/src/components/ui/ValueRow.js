@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingVertical: 2,
   },
-  label: { minWidth: 80 },
-  value: { flexGrow: 1, flexBasis: '60%' },
+  label: { minWidth: '29%' },
+  value: { flexGrow: 1, flexBasis: '52%' },
 });
