@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { checkHealth } from '../lib/accountsClient';
 import { LocalFailure } from '../utils/LocalFailure';
 import { ITEM_KINDS } from './itemKinds';
-import { isUnsent, photoIdsOf, subjectIdOf } from './outboxItem';
+import { holdsUpChain, isUnsent, photoIdsOf, subjectIdOf } from './outboxItem';
 import { asConflict, asFailed, isPassing, judge } from './verdicts';
 
 const UPLOADS_AT_ONCE = 4;
@@ -38,7 +38,9 @@ export class SubmitRun {
     const outcomes = new Map();
     for (const item of this.#items) {
       const outcome = await this.#settle(item);
-      if (outcome === 'waiting' || outcome === 'failed') this.#heldChains.add(item.chainId);
+      if (outcome === 'waiting' || (outcome === 'failed' && holdsUpChain(item))) {
+        this.#heldChains.add(item.chainId);
+      }
       const both = [outcome, outcomes.get(subjectIdOf(item))];
       const worst = OUTCOMES.findLast((candidate) => both.includes(candidate));
       outcomes.set(subjectIdOf(item), worst);

@@ -1,3 +1,4 @@
+import { isAside } from '@lanetend/rules';
 import * as z from 'zod';
 
 import { ITEM_KINDS } from './itemKinds';
@@ -45,6 +46,9 @@ export const photoIdsOf = ({ input }) => input.photoIds ?? (input.photoId ? [inp
 
 /** A conflict has had its answer, and stays only until its author has read it. */
 export const isUnsent = (item) => item.state !== 'conflict';
+
+/** Nothing rests on a comment or a reminder, so one that is refused keeps nothing waiting. */
+export const holdsUpChain = (item) => !isAside(item.input.action);
 
 export const byPosition = (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1);
 

@@ -5,7 +5,7 @@ import { currentWorkspace } from './sessionStore';
 import { sendAtOnce } from './submitStore';
 import { useWork } from './workStore';
 
-export { isUnsent, photoIdsOf } from '../offline/outboxItem';
+export { holdsUpChain, isUnsent, photoIdsOf } from '../offline/outboxItem';
 
 /** The draft of an order or a task, if it has one. */
 export const useDraft = (id) => useWork(({ drafts }) => drafts.find((draft) => draft.id === id));

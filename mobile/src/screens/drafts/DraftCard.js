@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ConflictNotice from '../../components/drafts/ConflictNotice';
 import { Button, Card, Row } from '../../components/ui';
 import { useI18n } from '../../i18n';
-import { isUnsent, mayRaiseAnew, raiseDraftAnew } from '../../stores/draftActions';
+import { holdsUpChain, isUnsent, mayRaiseAnew, raiseDraftAnew } from '../../stores/draftActions';
 import { submitDraft, useSubmission } from '../../stores/submitStore';
 import DraftHeading from './DraftHeading';
 import DraftStep from './DraftStep';
@@ -16,7 +16,7 @@ export default function DraftCard({ draft, onDiscard }) {
   const navigation = useNavigation();
   const running = useSubmission(({ percent }) => percent !== null);
   const unsent = draft.items.filter(isUnsent);
-  const firstFailed = unsent.find((item) => item.failure);
+  const firstFailed = unsent.find((item) => item.failure && holdsUpChain(item));
 
   return (
     <Card testID="draft-card">
