@@ -202,6 +202,39 @@ CREATE TABLE "photos" (
 	"uploaded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"push_client_id" uuid NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"facts" json NOT NULL,
+	"order_id" uuid,
+	"contract_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"written_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"written_after" "pg_snapshot" DEFAULT pg_current_snapshot() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "missed_deadlines" (
+	"order_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "missed_deadlines_once" PRIMARY KEY("order_id","due_at")
+);
+--> statement-breakpoint
+CREATE TABLE "read_marks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "write_receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"digest" text NOT NULL
@@ -228,6 +261,13 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_creator_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "orders" ADD CONSTRAINT "orders_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missed_deadlines" ADD CONSTRAINT "missed_deadlines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "properties_by_code" ON "properties" USING btree (lower("code"));--> statement-breakpoint
 CREATE INDEX "sign_ins_live" ON "sign_ins" USING btree ("user_id") WHERE "sign_ins"."ended_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_by_account" ON "users" USING btree ("account_key");--> statement-breakpoint
@@ -257,4 +297,10 @@ CREATE INDEX "orders_by_creation" ON "orders" USING btree ("property_id","create
 CREATE UNIQUE INDEX "orders_by_revision" ON "orders" USING btree ("property_id","revision");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("property_id","revision") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress', 'completed');--> statement-breakpoint
 CREATE INDEX "orders_unfinished" ON "orders" USING btree ("property_id","due_at") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress');--> statement-breakpoint
-CREATE INDEX "photos_unnamed" ON "photos" USING btree ("uploaded_at") WHERE "photos"."owner_id" is null;
+CREATE INDEX "photos_unnamed" ON "photos" USING btree ("uploaded_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_by_client" ON "devices" USING btree ("push_client_id") WHERE "devices"."active";--> statement-breakpoint
+CREATE INDEX "devices_by_sign_in" ON "devices" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_by_id" ON "messages" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "messages_by_reader" ON "messages" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "messages_by_transaction" ON "messages" USING btree ("user_id","written_in");--> statement-breakpoint
+CREATE INDEX "messages_reminding" ON "messages" USING btree ("order_id","at") WHERE "messages"."kind" = 'remind';

@@ -7,6 +7,7 @@ import { FilesModule } from './modules/files/files.module.js';
 import { InspectionRoundsModule } from './modules/inspections/inspections.module.js';
 import { OrdersModule } from './modules/orders/orders.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
+import { PushModule } from './modules/push/push.module.js';
 import { SharedModule } from './shared/shared.module.js';
 
 // prettier-ignore
@@ -18,6 +19,7 @@ const DOMAINS = [
   InspectionRoundsModule,
   OrdersModule,
   PhotosModule,
+  PushModule,
 ];
 
 @Module({ imports: DOMAINS })

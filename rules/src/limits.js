@@ -44,6 +44,8 @@ export const PERIODS = {
   oldestDraftTime: 90 * DAY,
   lateArrival: 5 * MINUTE,
   betweenReminders: 10 * MINUTE,
+  keptMessage: 30 * DAY,
+  heartbeat: 20 * SECOND,
   paymentCode: 5 * MINUTE,
   paymentPoll: 3 * SECOND,
 };

@@ -5,4 +5,5 @@ export * from './inspections.js';
 export * from './office.js';
 export * from './orders.js';
 export * from './photos.js';
+export * from './push.js';
 export * from './server-process.js';

@@ -8,6 +8,10 @@ import { Database } from './database.js';
 const CHANNEL = 'lanetend';
 const GAP = Symbol('gap');
 
+/** `Notices.publish` as a part of another statement. `payload` is an SQL expression of JSON. */
+export const publishing = (topic, payload) =>
+  sql`pg_notify(${CHANNEL}, json_build_array(${topic}::text, ${payload})::text)`;
+
 /** Small messages to every server process, this one included. Handlers must not throw or reject. */
 @Injectable()
 @Dependencies(Database)
