@@ -37,10 +37,6 @@ export const FIELD_PROBLEMS = {
   ),
   not_on_route: entry('This item is not on the task’s route.', '该巡检项不在这条巡检路线上。'),
   items_required: entry('Add at least one item.', '请至少添加一个巡检项。'),
-  route_stays: entry(
-    'A route stays in its property. Add a new route in the other one.',
-    '巡检路线不能更换项目，请在其他项目下新建路线。',
-  ),
   amount_format: entry('Enter an amount such as 50 or 128.50.', '请输入金额，如 50 或 128.50。'),
   amount_comma: entry('Use a point for decimals, as in 12.50.', '小数请用小数点，如 12.50。'),
   amount_decimals: entry('Use at most two decimal places.', '最多两位小数。'),

@@ -32,3 +32,7 @@ export function orderFromFinding({ task, item, result, abnormalLabel }) {
     inspectionResultId: result.id,
   };
 }
+
+/** To one decimal and rounded down, so that only all of the tasks make 100. Null if none was due. */
+export const completionPercent = ({ tasksDue, tasksDone }) =>
+  tasksDue > 0 ? Math.floor((1000 * tasksDone) / tasksDue) / 10 : null;

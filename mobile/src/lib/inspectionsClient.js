@@ -20,3 +20,6 @@ export const postFinish = ({ caller, taskId, input }) =>
     body: input,
     expect: namesId(taskId),
   });
+
+export const fetchStatistics = ({ caller, ...query }) =>
+  callApi({ caller, path: '/inspection/stats', query, expect: isList });

@@ -12,7 +12,9 @@ export const resultInput = z
     outcome: field.choice(OUTCOMES),
     abnormalType: field.choice(ABNORMAL_TYPES).nullish(),
     note: field.note,
-    photoId: field.id,
+    photoId: z
+      .guid({ error: ({ input }) => (input ? 'malformed' : 'photo_required') })
+      .toLowerCase(),
     at: field.instant.nullish(),
   })
   .refine(({ outcome, abnormalType }) => outcome === 'normal' || abnormalType, {
@@ -40,3 +42,12 @@ export const routeInput = routeFields.refine(
   { error: 'choose', path: ['weekday'] },
 );
 export const routePatch = routeFields.partial();
+
+export const statisticsFilters = field.inDayOrder(
+  z.object({
+    propertyId: field.id,
+    from: field.day,
+    to: field.day,
+    abnormalType: field.choice(ABNORMAL_TYPES).optional(),
+  }),
+);

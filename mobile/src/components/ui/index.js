@@ -10,6 +10,7 @@ export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as CountBadge } from './CountBadge';
 export { default as CountCards } from './CountCards';
 export { default as DayField } from './DayField';
+export { default as DayRangeField } from './DayRangeField';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as FactLine } from './FactLine';

@@ -1,18 +1,19 @@
-import { ABNORMAL_TYPES, field, OUTCOMES, ROUTE_FREQUENCIES, TASK_STATUSES } from '@lanetend/rules';
+import {
+  ABNORMAL_TYPES,
+  field,
+  OUTCOMES,
+  ROUTE_FREQUENCIES,
+  statisticsFilters,
+  TASK_STATUSES,
+} from '@lanetend/rules';
 import * as z from 'zod';
 
 import { pageOf, pagingFields } from '../../../shared/http/paging.js';
 
 export const propertyQuery = z.object({ propertyId: field.id.optional() });
 
-export const statisticsQuery = field.inDayOrder(
-  z.object({
-    propertyId: field.id,
-    from: field.day,
-    to: field.day,
-    abnormalType: field.choice(ABNORMAL_TYPES).optional(),
-    ...pagingFields(field.day, field.instant, field.id),
-  }),
+export const statisticsQuery = statisticsFilters.safeExtend(
+  pagingFields(field.day, field.instant, field.id),
 );
 
 const itemReply = z.object({ id: field.id, name: z.string(), equipmentId: field.id.nullable() });

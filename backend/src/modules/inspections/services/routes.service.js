@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { canHoldOrders, parseInput, Refusal, routeInput } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
@@ -10,6 +8,7 @@ import { AccountsService } from '../../accounts/services/accounts.service.js';
 import { PropertiesService } from '../../accounts/services/properties.service.js';
 import { RoutesRepository } from '../repositories/routes.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
+import { RouteItemsService } from './route-items.service.js';
 import { firstDueDate, TaskScheduleService } from './task-schedule.service.js';
 
 const toReply = ({ assignee, ...route }) => ({
@@ -18,9 +17,6 @@ const toReply = ({ assignee, ...route }) => ({
   assigneeName: assignee.name,
   needsAssignee: !canHoldOrders(assignee, route.propertyId),
 });
-
-const withIds = (items) =>
-  items.map(({ name, equipmentId = null }) => ({ id: randomUUID(), name, equipmentId }));
 
 /**
  * A change holds from the route's next task. Even today's stays as it is, because a phone with no
@@ -34,16 +30,18 @@ const withIds = (items) =>
   PropertiesService,
   RoutesRepository,
   TasksRepository,
+  RouteItemsService,
   TaskScheduleService,
 )
 export class RoutesService {
-  constructor(database, clock, accounts, properties, routes, tasks, schedule) {
+  constructor(database, clock, accounts, properties, routes, tasks, items, schedule) {
     this.database = database;
     this.clock = clock;
     this.accounts = accounts;
     this.properties = properties;
     this.routes = routes;
     this.tasks = tasks;
+    this.items = items;
     this.schedule = schedule;
   }
 
@@ -59,7 +57,7 @@ export class RoutesService {
     return this.database.transaction(async () => {
       await this.properties.lock(scope);
       await this.#checkAssignee(input);
-      const route = { active: true, ...input, items: withIds(input.items) };
+      const route = { active: true, ...input, items: await this.items.forRoute(input) };
       const { id } = await this.routes.add(this.#scheduled(route));
       return this.#readCaughtUp(scope, id);
     });
@@ -76,13 +74,13 @@ export class RoutesService {
       // The days up to now belong to the route as it was.
       const before = await this.#readCaughtUp(scope, id);
       const route = parseInput(routeInput, { ...before, ...patch });
-      if (route.propertyId !== propertyId) throw Refusal.ofField('propertyId', 'route_stays');
+      if (route.propertyId !== propertyId) throw Refusal.ofField('propertyId', 'property_fixed');
 
       const changesHands = route.assigneeId !== before.assigneeId;
       if (changesHands || (route.active && !before.active)) await this.#checkAssignee(route);
       if (changesHands) await this.tasks.handOverUnfinished(id, route.assigneeId);
 
-      const items = patch.items ? withIds(route.items) : before.items;
+      const items = patch.items ? await this.items.forRoute(route) : before.items;
       await this.routes.change(id, this.#scheduled({ ...route, items }));
       return this.#readCaughtUp(scope, id);
     });

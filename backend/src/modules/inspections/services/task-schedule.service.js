@@ -8,6 +8,7 @@ import { TimedJobs } from '../../../shared/time/timed-jobs.js';
 import { PropertiesService } from '../../accounts/services/properties.service.js';
 import { RoutesRepository } from '../repositories/routes.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
+import { RouteItemsService } from './route-items.service.js';
 
 /** The first day, from `day` on, on which a route has a task. An inactive route has none. */
 export function firstDueDate({ active, frequency, weekday }, day) {
@@ -21,15 +22,24 @@ export function firstDueDate({ active, frequency, weekday }, day) {
  * first, so the timed job only spares the day's first reader the wait.
  */
 @Injectable()
-@Dependencies(Database, Clock, TimedJobs, PropertiesService, RoutesRepository, TasksRepository)
+@Dependencies(
+  Database,
+  Clock,
+  TimedJobs,
+  PropertiesService,
+  RoutesRepository,
+  TasksRepository,
+  RouteItemsService,
+)
 export class TaskScheduleService {
-  constructor(database, clock, jobs, properties, routes, tasks) {
+  constructor(database, clock, jobs, properties, routes, tasks, items) {
     this.database = database;
     this.clock = clock;
     this.jobs = jobs;
     this.properties = properties;
     this.routes = routes;
     this.tasks = tasks;
+    this.items = items;
   }
 
   onModuleInit() {
@@ -59,7 +69,7 @@ export class TaskScheduleService {
 
   async #makeTasks(route, today) {
     const { id: routeId, name: routeName, propertyId, assigneeId } = route;
-    const items = route.items.map((item) => ({ ...item, equipmentLocation: null }));
+    const items = await this.items.forTask(route);
 
     let dueDate = route.nextDueDate;
     while (dueDate <= today) {

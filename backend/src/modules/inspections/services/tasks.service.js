@@ -62,6 +62,10 @@ export class TasksService {
         propertyId,
         ownerType: 'inspectionResult',
         ownerId: input.id,
+        // Whoever takes a task over may correct a result and keep its photo.
+        lentIds: task.results
+          .filter(({ itemId }) => itemId === item.id)
+          .map(({ photoId }) => photoId),
       });
       if (task.assigneeId !== actor.id) throw new Refusal('forbidden');
       if (task.finishedAt) throw new Refusal('wrong_status');

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import { Refusal } from '@lanetend/rules';
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { scopeOf } from '../../../shared/access.js';
+import { EquipmentService } from '../../equipment/services/equipment.service.js';
+
+@Injectable()
+@Dependencies(EquipmentService)
+export class RouteItemsService {
+  constructor(equipment) {
+    this.equipment = equipment;
+  }
+
+  /** The items of a `routeInput` as they are stored. Their equipment must be the property's. */
+  async forRoute(input) {
+    const locations = await this.#locationsOf(input);
+    return input.items.map(({ name, equipmentId = null }, index) => {
+      if (equipmentId && !locations.has(equipmentId)) {
+        throw Refusal.ofField(`items.${index}.equipmentId`, 'unknown_record', 'not_found');
+      }
+      return { id: randomUUID(), name, equipmentId };
+    });
+  }
+
+  /** A task's copy also says where the equipment is, so that an order can be raised offline. */
+  async forTask(route) {
+    const locations = await this.#locationsOf(route);
+    return route.items.map((item) => ({
+      ...item,
+      equipmentLocation: locations.get(item.equipmentId) ?? null,
+    }));
+  }
+
+  async #locationsOf({ propertyId, items }) {
+    const ids = items.map(({ equipmentId }) => equipmentId).filter(Boolean);
+    const records = ids.length > 0 ? await this.equipment.findAll(scopeOf(propertyId), ids) : [];
+    return new Map(records.map(({ id, location }) => [id, location]));
+  }
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import SyncPill from '../../../components/drafts/SyncPill';
+import OutcomePill from '../../../components/inspections/OutcomePill';
+import { FactLine, Pill, Row, Text } from '../../../components/ui';
+import { useI18n } from '../../../i18n';
+
+export default function ItemHeading({ item, number, isOpen, ...state }) {
+  return (
+    <>
+      <Row wrap>
+        <Text variant="lead" style={styles.name}>{`${number}. ${item.name}`}</Text>
+        {!isOpen && <Marks {...state} />}
+      </Row>
+      {item.equipmentLocation ? (
+        <FactLine icon="map-marker-outline">{item.equipmentLocation}</FactLine>
+      ) : null}
+    </>
+  );
+}
+
+function Marks({ result, isUnsaved, isBlocking }) {
+  const { t } = useI18n();
+  if (isUnsaved) return <Pill tone="warning" label={t('inspections.run.unsaved')} />;
+  if (!result)
+    return <Pill tone={isBlocking ? 'danger' : 'neutral'} label={t('inspections.run.unchecked')} />;
+  return (
+    <>
+      <SyncPill syncState={result.syncState} />
+      <OutcomePill result={result} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexGrow: 1 } });
