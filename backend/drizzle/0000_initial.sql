@@ -2,6 +2,7 @@ CREATE TYPE "public"."locale" AS ENUM('zh', 'en');--> statement-breakpoint
 CREATE TYPE "public"."order_type" AS ENUM('customer', 'security', 'landscaping', 'cleaning', 'equipment', 'quality');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('dispatcher', 'field', 'steward', 'quality', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."contract_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."file_owner_type" AS ENUM('equipment', 'contract');--> statement-breakpoint
 CREATE TYPE "public"."abnormal_type" AS ENUM('damaged', 'leak', 'dirty', 'safety', 'other');--> statement-breakpoint
 CREATE TYPE "public"."item_outcome" AS ENUM('normal', 'abnormal');--> statement-breakpoint
@@ -54,6 +55,24 @@ CREATE TABLE "users" (
 CREATE TABLE "wrong_guesses" (
 	"key" text PRIMARY KEY NOT NULL,
 	"times" bigint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contracts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"counterparty" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"status" "contract_status" DEFAULT 'pending' NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"creator_name" text NOT NULL,
+	"approver_id" uuid NOT NULL,
+	"approver_name" text NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "equipment" (
@@ -241,6 +260,9 @@ CREATE TABLE "write_receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +296,7 @@ CREATE UNIQUE INDEX "users_by_account" ON "users" USING btree ("account_key");--
 CREATE UNIQUE INDEX "users_by_phone" ON "users" USING btree ("phone_key");--> statement-breakpoint
 CREATE INDEX "users_by_revision" ON "users" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "users_by_property" ON "users" USING gin ("property_ids") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "contracts_by_status" ON "contracts" USING btree ("property_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("property_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "attachments_by_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "files_unnamed" ON "files" USING btree ("unnamed_since") WHERE "files"."unnamed_since" is not null;--> statement-breakpoint

@@ -13,6 +13,7 @@ import {
 import { serveOpenApi } from './shared/http/openapi.js';
 import { RefusalFilter } from './shared/http/refusal.filter.js';
 import { UploadSizeGuard } from './shared/http/uploads.js';
+import { serveViewer } from './shared/http/viewer.js';
 import { serveWebApp } from './shared/http/web-app.js';
 import { logRequests } from './shared/logger.js';
 
@@ -33,6 +34,7 @@ export async function createApp({ settings, database, logger, overrides }) {
   app.set('etag', false);
   app.use(securityHeaders(), compressReplies());
   app.use('/api', logRequests(logger), neverCache, parseJson());
+  app.use('/viewer', serveViewer());
   app.use(serveWebApp());
 
   app.setGlobalPrefix('api');

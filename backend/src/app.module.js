@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 
 import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AdminModule } from './modules/admin/admin.module.js';
+import { ContractsModule } from './modules/contracts/contracts.module.js';
 import { EquipmentModule } from './modules/equipment/equipment.module.js';
 import { FilesModule } from './modules/files/files.module.js';
 import { InspectionRoundsModule } from './modules/inspections/inspections.module.js';
@@ -14,6 +15,7 @@ import { SharedModule } from './shared/shared.module.js';
 const DOMAINS = [
   AccountsModule,
   AdminModule,
+  ContractsModule,
   EquipmentModule,
   FilesModule,
   InspectionRoundsModule,

@@ -1,4 +1,5 @@
 export * from './access.js';
+export * from './contracts.js';
 export * from './fieldProblems.js';
 export * from './inspections.js';
 export * from './limits.js';

@@ -1,4 +1,5 @@
 export * from './caller.js';
+export * from './contracts.js';
 export * from './documents.js';
 export * from './equipment.js';
 export * from './inspections.js';

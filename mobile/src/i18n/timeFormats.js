@@ -7,11 +7,11 @@ const millisecondsOf = (moment) => new Date(moment).getTime();
 
 /** A `moment` is an ISO time or milliseconds, and is shown in the site's time zone. */
 export function createTimeFormats(t) {
-  /** `2027-01-07` → `1月7日`, with the year when it is not this one. */
-  function formatDay(day) {
+  /** `2027-01-07` → `1月7日`, with the year when it is not this one, or when asked. */
+  function formatDay(day, { withYear = false } = {}) {
     const [year, month, date] = day.split('-');
     const isThisYear = siteDay(siteNow(), siteOffsetMinutes()).startsWith(year);
-    return t(isThisYear ? 'common.time.day' : 'common.time.dayOfYear', {
+    return t(isThisYear && !withYear ? 'common.time.day' : 'common.time.dayOfYear', {
       year,
       month: t('common.time.months')[month - 1],
       date: Number(date),

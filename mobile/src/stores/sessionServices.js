@@ -1,4 +1,5 @@
 import { onOtherTabWrite } from '../offline/device/otherTabs';
+import { keepContractsFresh } from './contractStore';
 import { keepPickerReady, watchChosenProperty } from './propertyStore';
 import { keepFresh } from './refreshStore';
 import { watchReconnection } from './submitStore';
@@ -14,6 +15,7 @@ export const SESSION_SERVICES = [
   watchChosenProperty,
   keepFresh,
   keepPickerReady,
+  keepContractsFresh,
   watchReconnection,
   followOtherTabs,
 ];

@@ -6,6 +6,7 @@ import * as field from './fields.js';
 
 export const contractInput = field.inDayOrder(
   z.object({
+    id: field.id.optional(),
     propertyId: field.id,
     title: field.text(LIMITS.name),
     counterparty: field.text(LIMITS.name),

@@ -4,10 +4,11 @@ import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
 export const equipmentInput = z.object({
+  id: field.id.optional(),
   propertyId: field.id,
   name: field.text(LIMITS.name),
   model: field.optionalText(LIMITS.name),
   location: field.optionalText(LIMITS.location),
   fileIds: field.fileIds.optional(),
 });
-export const equipmentPatch = equipmentInput.partial();
+export const equipmentPatch = equipmentInput.omit({ id: true }).partial();

@@ -1,13 +1,15 @@
 import { DAY, SECOND } from '@lanetend/rules';
 
-/** Sends a file of the FileStore. Only its reader's own device may keep a copy. */
-export function sendStoredFile(response, { path, mime }) {
+const ON_OWN_DEVICE = `private, max-age=${(365 * DAY) / SECOND}, immutable`;
+
+/** Sends a file of the FileStore. Its reader's own device may keep a copy, unless it is `confidential`. */
+export function sendStoredFile(response, { path, mime, confidential = false }) {
   response.sendFile(path, {
     // The data folder may lie under a hidden one, such as ~/.local.
     dotfiles: 'allow',
     headers: {
       'Content-Type': mime,
-      'Cache-Control': `private, max-age=${(365 * DAY) / SECOND}, immutable`,
+      'Cache-Control': confidential ? 'no-store' : ON_OWN_DEVICE,
       Vary: 'Authorization',
     },
   });

@@ -44,6 +44,6 @@ export { default as TappableRow } from './TappableRow';
 export { default as Text } from './Text';
 export { default as ToastHost } from './ToastHost';
 export { default as ValueRow } from './ValueRow';
-export { useReveal } from './ScrollArea';
+export { default as ScrollArea, useReveal } from './ScrollArea';
 export { showFailure, showToast } from './showToast';
 export { default as useBusyPress, DOUBLE_TAP_MS } from './useBusyPress';

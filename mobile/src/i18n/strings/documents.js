@@ -1,1 +1,45 @@
-export default { zh: {}, en: {} };
+export default {
+  zh: {
+    title: '查看文件',
+    position: '第 %{page} 页，共 %{pageCount} 页',
+    zoomIn: '放大',
+    zoomOut: '缩小',
+    cannotShow: '无法打开这个文件',
+    damagedPage: '这一页已损坏，无法显示。',
+    failure: {
+      damaged: '文件已损坏或不完整，请联系上传人重新上传。',
+      locked: '文件设有密码，请联系上传人提供不带密码的版本。',
+      outdated: '系统的网页组件版本过旧。请更新手机系统、Android System WebView 或浏览器。',
+      refused: '文件已被移除，或你没有权限查看。',
+      stopped: '手机内存不足，文件已被关闭。请关闭其他应用后重试。',
+    },
+    add: '添加文件',
+    hint: 'PDF 或图片，每个不超过 %{limit}。',
+    problem: '“%{title}”：%{problem}',
+    remove: '移除 %{title}',
+    tooLarge: '“%{title}”超过 %{limit}，没有添加。',
+    uploading: '正在上传…',
+  },
+  en: {
+    title: 'Document',
+    position: 'Page %{page} of %{pageCount}',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    cannotShow: 'This file cannot be opened',
+    damagedPage: 'This page is damaged and cannot be shown.',
+    failure: {
+      damaged: 'It is damaged or incomplete. Ask whoever added it to upload it again.',
+      locked: 'It has a password. Ask whoever added it for a copy without one.',
+      outdated:
+        'This device’s web viewer is too old. Update the system, Android System WebView or the browser.',
+      refused: 'It has been removed, or you do not have permission to read it.',
+      stopped: 'The phone ran short of memory and closed it. Close other apps and try again.',
+    },
+    add: 'Add files',
+    hint: 'PDFs or images, up to %{limit} each.',
+    problem: '“%{title}”: %{problem}',
+    remove: 'Remove %{title}',
+    tooLarge: '“%{title}” is over %{limit}, and was not added.',
+    uploading: 'Uploading…',
+  },
+};

@@ -29,7 +29,7 @@ export class EquipmentController {
   }
 
   @Post('admin/equipment')
-  @Documented('Add a piece of equipment', equipmentReply)
+  @Documented('Add a piece of equipment; safe to repeat if it has an `id`', equipmentReply)
   @Bind(Actor(), Body({ schema: equipmentInput }))
   add(actor, input) {
     return this.equipment.add(actor, input);

@@ -31,7 +31,8 @@ export class EquipmentRepository extends Repository {
   }
 
   add(record) {
-    return firstRow(this.insert(equipment).values(toEquipmentRow(record)).returning(RECORD));
+    const row = { id: record.id, ...toEquipmentRow(record) };
+    return firstRow(this.insert(equipment).values(row).returning(RECORD));
   }
 
   replace(record) {

@@ -4,16 +4,25 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { found, narrowScope, requireDuty, scopeOf } from '../../../shared/access.js';
 import { Database } from '../../../shared/db/database.js';
 import { toPage } from '../../../shared/http/paging.js';
+import { WriteReceipts } from '../../../shared/receipts/write-receipts.js';
 import { PropertiesService } from '../../accounts/services/properties.service.js';
 import { FilesService } from '../../files/services/files.service.js';
 import { OrderLinksService } from '../../orders/services/order-links.service.js';
 import { EquipmentRepository } from '../repositories/equipment.repository.js';
 
 @Injectable()
-@Dependencies(Database, PropertiesService, OrderLinksService, FilesService, EquipmentRepository)
+@Dependencies(
+  Database,
+  WriteReceipts,
+  PropertiesService,
+  OrderLinksService,
+  FilesService,
+  EquipmentRepository,
+)
 export class EquipmentService {
-  constructor(database, properties, orderLinks, files, equipment) {
+  constructor(database, receipts, properties, orderLinks, files, equipment) {
     this.database = database;
+    this.receipts = receipts;
     this.properties = properties;
     this.orderLinks = orderLinks;
     this.files = files;
@@ -38,12 +47,15 @@ export class EquipmentService {
     return this.#withDocuments(found(await this.#find(actor, id)));
   }
 
-  add(actor, { fileIds, ...input }) {
+  add(actor, input) {
     const scope = narrowScope(actor, input.propertyId);
     requireDuty(actor, 'administer');
     return this.database.transaction(async () => {
       await this.properties.lock(scope);
-      return this.#attach(actor, await this.equipment.add(input), fileIds);
+      if (input.id && (await this.receipts.isRepeat(actor, 'equipment', input))) {
+        return this.read(actor, input.id);
+      }
+      return this.#attach(actor, await this.equipment.add(input), input.fileIds);
     });
   }
 

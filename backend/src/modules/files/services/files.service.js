@@ -55,7 +55,12 @@ export class FilesService {
   async open(actor, id) {
     const file = found(await this.files.find(actor, id));
     if (!mayRead(actor, file)) throw new Refusal('forbidden');
-    return { path: this.store.pathOf(file.fileKey), mime: file.mime, title: file.title };
+    return {
+      path: this.store.pathOf(file.fileKey),
+      mime: file.mime,
+      title: file.title,
+      confidential: file.ownerType !== 'equipment',
+    };
   }
 
   async attachedTo(owner) {
