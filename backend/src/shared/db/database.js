@@ -20,12 +20,13 @@ export class Database {
   }
 
   /** Runs `work` in a transaction, or as part of the one that is already open. */
-  transaction(work) {
+  async transaction(work) {
     if (this.#connection) return work();
     return this.driver.transaction(async (connection) => {
       const open = { connection };
       try {
-        return await this.#ambient.run(open, work);
+        // A Drizzle query runs only once it is awaited, which must happen in here.
+        return await this.#ambient.run(open, async () => await work());
       } finally {
         // Timers started by `work` outlive it, and must not use its connection.
         open.connection = null;
