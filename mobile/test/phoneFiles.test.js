@@ -1,0 +1,200 @@
+import { orderInput } from '@lanetend/rules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import useSavedForm from '../src/components/drafts/useSavedForm';
+import { Form, FormText, SubmitButton } from '../src/components/forms';
+import FormPhotos from '../src/components/photos/FormPhotos';
+import { http } from '../src/lib/http';
+import { device } from '../src/offline/device';
+import { readSignIn, saveSignIn } from '../src/offline/savedSignIn';
+import { keepShot } from '../src/stores/photoActions';
+import { interruptedRoute } from '../src/stores/savedForms';
+import { enterSession } from '../src/stores/sessionLifecycle';
+import { currentWorkspace, useSession } from '../src/stores/sessionStore';
+import { useWork } from '../src/stores/workStore';
+import { newId } from '../src/utils/ids';
+import { renderInApp } from './renderInApp';
+
+jest.mock('../src/stores/sessionServices', () => ({ SESSION_SERVICES: [] }));
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, text) => keychain.set(key, text),
+  };
+});
+
+const ROUTE = { name: 'NewOrder', params: { sourceOrderId: 'a' } };
+const ORDER = {
+  propertyId: newId(),
+  type: 'cleaning',
+  location: '车库',
+  priority: 'normal',
+  isPaid: false,
+};
+
+let resize;
+
+function cached(content) {
+  const file = new File(Paths.cache, newId());
+  file.write(content);
+  return file.uri;
+}
+
+const shotOf = (content, size) => ({ uri: cached(content), width: 800, height: 600, ...size });
+
+const startApp = () => act(async () => enterSession(await readSignIn()));
+
+const contentOf = async (photoId) =>
+  new File((await device.openPhotoFiles(currentWorkspace().scope).formPart(photoId)).uri).text();
+
+/** A killed app gets no chance to tidy up, so what it writes while it closes is undone. */
+async function killAndStart() {
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await act(async () => screen.unmount());
+  await AsyncStorage.multiSet(stored);
+  await startApp();
+}
+
+function OrderForm() {
+  const form = useSavedForm('order', {
+    schema: orderInput,
+    defaultValues: { ...ORDER, description: '', photoIds: [] },
+    onSubmit: (input) => currentWorkspace().orders.raise(input),
+  });
+  return (
+    <Form form={form}>
+      <FormText name="description" label="问题描述" />
+      <FormPhotos name="photoIds" label="照片" />
+      <SubmitButton label="保存" />
+    </Form>
+  );
+}
+
+const openForm = () =>
+  renderInApp(
+    <NavigationRouteContext value={ROUTE}>
+      <OrderForm />
+    </NavigationRouteContext>,
+  );
+
+async function tap(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => void fireEvent.press(button));
+}
+
+const describeAs = (text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText('问题描述'), text));
+
+beforeEach(async () => {
+  jest.restoreAllMocks();
+  resize = jest.fn();
+  ImageManipulator.manipulate.mockImplementation((uri) => ({
+    resize,
+    release() {},
+    renderAsync: async () => ({
+      release() {},
+      saveAsync: async () => ({ uri: cached(`small ${await new File(uri).text()}`) }),
+    }),
+  }));
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+  const user = { id: newId(), name: '王师傅', roles: ['field'], propertyIds: [ORDER.propertyId] };
+  await saveSignIn({ serverUrl: 'https://office.test', token: newId(), user });
+  await startApp();
+});
+
+test('field failure 3: a form killed behind the camera reopens with the shot just taken', async () => {
+  openForm();
+  await describeAs('排水沟堵塞');
+  ImagePicker.launchCameraAsync.mockResolvedValueOnce({ assets: [shotOf('first')] });
+  await tap('拍照');
+  await screen.findByLabelText('照片 1/1');
+
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('拍照');
+  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalledTimes(2));
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [shotOf('second')] });
+  await killAndStart();
+
+  expect(interruptedRoute()).toEqual(ROUTE);
+  openForm();
+  expect(screen.getByLabelText('问题描述')).toHaveDisplayValue('排水沟堵塞');
+  await tap('保存');
+  await waitFor(() => expect(useWork.getState().drafts).toHaveLength(1));
+  const { photoIds } = useWork.getState().drafts[0].items[0].input;
+  expect(await Promise.all(photoIds.map(contentOf))).toEqual(['small first', 'small second']);
+});
+
+describe('a queued photo', () => {
+  let photoId;
+
+  beforeEach(async () => {
+    photoId = await keepShot(shotOf('leak'));
+    await currentWorkspace().orders.raise({ ...ORDER, description: '渗水', photoIds: [photoId] });
+  });
+
+  test('field failure 4: is still there after the system empties the cache', async () => {
+    for (const file of Paths.cache.list()) file.delete();
+    await startApp();
+    expect(await contentOf(photoId)).toBe('small leak');
+  });
+
+  test('field failure 5: is found after an update moves the app’s folder', async () => {
+    const moved = new Directory(Paths.bundle, 'after-update');
+    moved.create();
+    await new Directory(Paths.document, currentWorkspace().scope).move(moved);
+    jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+
+    await startApp();
+    expect(await contentOf(photoId)).toBe('small leak');
+  });
+
+  test('field failure 16: and its order are there at a start that asks the server nothing', async () => {
+    http.defaults.adapter = jest.fn();
+    await startApp();
+    expect(useSession.getState().phase).toBe('signedIn');
+    expect(useWork.getState().orders).toMatchObject([{ description: '渗水', syncState: 'local' }]);
+    expect(http.defaults.adapter).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  [{ width: 3000, height: 4000 }, [[{ height: 1600 }]]],
+  [{ width: 4000, height: 3000 }, [[{ width: 1600 }]]],
+  [{ width: 600, height: 1600 }, []],
+])('field failure 6: a shot of %j is drawn afresh, resized by %j', async (size, calls) => {
+  expect(await contentOf(await keepShot(shotOf('shot', size)))).toBe('small shot');
+  expect(resize.mock.calls).toEqual(calls);
+});
+
+test('field failure 15: a full phone says that Save failed, and keeps the form', async () => {
+  openForm();
+  await describeAs('排水沟堵塞');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('保存');
+
+  await screen.findByText(/保存失败/);
+  expect(screen.getByLabelText('问题描述')).toHaveDisplayValue('排水沟堵塞');
+  expect(useWork.getState().drafts).toEqual([]);
+});
+
+test('a refused camera is explained, with a way to the phone’s settings', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  openForm();
+  await tap('拍照');
+  await tap('去设置');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
