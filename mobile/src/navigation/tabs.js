@@ -17,7 +17,7 @@ export const TABS = [
   {
     name: 'Orders',
     component: OrderPoolScreen,
-    path: 'orders',
+    path: { screens: { Pool: 'orders' } },
     title: 'vocabulary.tab.orders',
     icon: 'clipboard-text',
   },

@@ -1,5 +1,6 @@
 import { onOtherTabWrite } from '../offline/device/otherTabs';
 import { keepContractsFresh } from './contractStore';
+import { forgetPoolSearch } from './poolStore';
 import { keepPickerReady, watchChosenProperty } from './propertyStore';
 import { keepFresh } from './refreshStore';
 import { watchReconnection } from './submitStore';
@@ -16,6 +17,7 @@ export const SESSION_SERVICES = [
   keepFresh,
   keepPickerReady,
   keepContractsFresh,
+  forgetPoolSearch,
   watchReconnection,
   followOtherTabs,
 ];

@@ -1,5 +1,5 @@
 import { siteNow } from '../utils/siteClock';
-import { loadsOf, rankCandidates } from '../utils/workload';
+import { loadsOf, rankCandidates, workloadOf } from '../utils/workload';
 import { useWork } from './workStore';
 
 /** An active colleague; undefined for anybody else. */
@@ -11,3 +11,6 @@ export function candidatesFor(orders) {
   const work = useWork.getState();
   return rankCandidates({ staff: work.staff, orders, loads: loadsOf(work.orders, siteNow()) });
 }
+
+export const workloadAt = (propertyId) =>
+  workloadOf({ ...useWork.getState(), propertyId, now: siteNow() });

@@ -1,6 +1,6 @@
-import { canHoldOrders, HELD_STATUSES, isOverdue } from '@lanetend/rules';
+import { canHoldOrders, hasRole, HELD_STATUSES, isOverdue } from '@lanetend/rules';
 
-export const NO_LOAD = { open: 0, overdue: 0, unaccepted: 0, onHold: 0 };
+const NO_LOAD = { open: 0, overdue: 0, unaccepted: 0, onHold: 0 };
 
 /** What each assignee holds, by their id. */
 export function loadsOf(orders, now) {
@@ -17,7 +17,9 @@ export function loadsOf(orders, now) {
   return loads;
 }
 
-const byName = (a, b) => a.person.name.localeCompare(b.person.name, 'zh');
+const names = new Intl.Collator('zh');
+
+const byName = (a, b) => names.compare(a.person.name, b.person.name);
 
 /**
  * Who could be given `orders`, best first: those who can take most of them, then the matching
@@ -47,9 +49,18 @@ export function rankCandidates({ staff, orders, loads }) {
     );
 }
 
-/** The field staff of a property, or of all with null: the most late work first, then the most work. */
-export const rankWorkload = ({ staff, propertyId, loads }) =>
-  staff
-    .filter((person) => canHoldOrders(person, propertyId ?? person.propertyIds[0]))
-    .map((person) => ({ person, load: loads.get(person.id) ?? NO_LOAD }))
+/** Who holds what at a property, or at all with null: the most late work first, then the most work. */
+export function workloadOf({ orders, staff, propertyId, now }) {
+  const here = propertyId ? orders.filter((order) => order.propertyId === propertyId) : orders;
+  const loads = loadsOf(here, now);
+  const people = staff
+    .filter((person) => (propertyId ? canHoldOrders(person, propertyId) : hasRole(person, 'field')))
+    .map((person) => ({ id: person.id, person, load: loads.get(person.id) ?? NO_LOAD }))
     .sort((a, b) => b.load.overdue - a.load.overdue || b.load.open - a.load.open || byName(a, b));
+  return {
+    people,
+    heaviest: Math.max(0, ...people.map(({ load }) => load.open)),
+    pendingCount: here.filter(({ status }) => status === 'pending').length,
+    overdueCount: here.filter((order) => isOverdue(order, now)).length,
+  };
+}

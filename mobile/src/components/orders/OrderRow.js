@@ -1,3 +1,4 @@
+import { isUnfinished } from '@lanetend/rules';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Card, FactLine, Icon, Text } from '../ui';
 import DeadlineLine from './DeadlineLine';
 import OrderFlags from './OrderFlags';
 import OrderStatus from './OrderStatus';
+import RowAction from './RowAction';
 import UnacceptedLine from './UnacceptedLine';
 
 const SYNC_TONES = { local: 'warning', conflict: 'warning', error: 'danger' };
@@ -21,9 +23,8 @@ const placeOf = ({ location, customerUnit, customerName }) =>
     .join(' · ');
 
 /**
- * An order in a list. `onPress` and `onLongPress` are given the order, and so is `Action`, the
- * component of its one button. With `checked` true or false the row is a checkbox; `current` marks
- * the one that is open beside the list.
+ * An order in a list. Its handlers are given the order, and with `onDispatch` it has its one button.
+ * With `checked` true or false it is a checkbox. `current` marks the one that is open beside the list.
  */
 function OrderRow({
   order,
@@ -32,11 +33,11 @@ function OrderRow({
   showAssignee = true,
   checked,
   current = false,
-  Action,
   onPress,
   onLongPress,
+  onDispatch,
 }) {
-  const { t } = useI18n();
+  const { t, formatInstant } = useI18n();
   const isCheckbox = checked !== undefined;
   const taps = {
     onPress: onPress && (() => onPress(order)),
@@ -51,10 +52,18 @@ function OrderRow({
           <FactLine icon="account-outline">{order.assigneeName}</FactLine>
         ) : null}
         <UnacceptedLine order={order} now={now} />
-        <DeadlineLine order={order} now={now} />
+        {isUnfinished(order) ? (
+          <DeadlineLine order={order} now={now} />
+        ) : (
+          <FactLine icon="calendar-check-outline">
+            {t(`pool.row.since.${order.status}`, {
+              time: formatInstant(order.closedAt ?? order.completedAt ?? order.updatedAt),
+            })}
+          </FactLine>
+        )}
         <OrderFlags order={order} style={styles.flags} />
       </Pressable>
-      {Action && <Action order={order} />}
+      {onDispatch && <RowAction order={order} disabled={isCheckbox} onDispatch={onDispatch} />}
     </View>
   );
 

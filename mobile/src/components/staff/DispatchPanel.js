@@ -34,6 +34,7 @@ export default function DispatchPanel({ orders: ordersNow, onDone, onClose }) {
   }
 
   const sole = orders.length === 1 ? orders[0] : null;
+  const heldCount = sole ? 0 : orders.filter(({ assigneeId }) => assigneeId).length;
   const title = sole
     ? [t(`vocabulary.action.${sole.assigneeId ? 'reassign' : 'dispatch'}`), sole.number].join(' ')
     : t('pool.dispatch.titleMany', { count: orders.length });
@@ -44,6 +45,9 @@ export default function DispatchPanel({ orders: ordersNow, onDone, onClose }) {
         {sole && <Text numberOfLines={2}>{`${sole.location} · ${sole.description}`}</Text>}
         <UrgencyFields orders={orders} changes={changes} onChange={setChanges} />
       </Column>
+      {heldCount > 0 && (
+        <Notice tone="warning" message={t('pool.dispatch.takesAway', { count: heldCount })} />
+      )}
       {failure && <Notice tone="danger" message={describeFailure(failure).message} />}
     </CandidatePanel>
   );

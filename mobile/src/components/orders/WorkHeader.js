@@ -1,0 +1,51 @@
+import { countCharacters } from '@lanetend/rules';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useI18n } from '../../i18n';
+import { useChosenPropertyId, usePropertyLabel } from '../../stores/propertyStore';
+import { space, textScale } from '../../theme';
+import DraftsBanner from '../drafts/DraftsBanner';
+import RefreshedLine from '../drafts/RefreshedLine';
+import PropertySwitch from '../properties/PropertySwitch';
+import { Button, IconButton, ScreenHeader } from '../ui';
+
+const ROOMY = { width: 360, nameLength: 20 };
+
+/** The top of To-do and of the pool. New order gives up its words when the property's name needs the room. */
+function WorkHeader({ title, switchTestID }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const name = usePropertyLabel(useChosenPropertyId()) ?? '';
+  const roomy = width / textScale() >= ROOMY.width && countCharacters(name) <= ROOMY.nameLength;
+  const NewOrder = roomy ? Button : IconButton;
+
+  return (
+    <>
+      <ScreenHeader
+        caption={<PropertySwitch testID={switchTestID} />}
+        title={title}
+        action={
+          <NewOrder
+            variant="filled"
+            icon="plus"
+            label={t('vocabulary.action.create')}
+            onPress={() => navigation.navigate('NewOrder')}
+          />
+        }
+      >
+        <RefreshedLine style={styles.refreshed} />
+      </ScreenHeader>
+      <DraftsBanner style={styles.banner} />
+    </>
+  );
+}
+
+export default memo(WorkHeader);
+
+const styles = StyleSheet.create({
+  refreshed: { marginTop: -10, marginBottom: -space.xs },
+  banner: { marginHorizontal: space.page, marginTop: space.md },
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import StaffPanel from '../../../components/staff/StaffPanel';
+import { SelectField } from '../../../components/ui';
+import { useI18n } from '../../../i18n';
+import { choosePoolView } from '../../../stores/poolStore';
+import { useStaffMember, workloadAt } from '../../../stores/staffStore';
+
+export default function AssigneeFilter({ view }) {
+  const { t } = useI18n();
+  const [people, setPeople] = useState(null);
+  const assignee = useStaffMember(view.assigneeId);
+  const label = t('vocabulary.orderField.assignee');
+
+  function choose({ id }) {
+    choosePoolView({ assigneeId: id });
+    setPeople(null);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        text={view.assigneeId && (assignee?.name ?? t('pool.filter.formerStaff'))}
+        placeholder={t('pool.filter.anyone')}
+        onPress={() => setPeople(workloadAt(view.propertyId).people)}
+        onClear={() => choosePoolView({ assigneeId: null })}
+      />
+      {people && (
+        <StaffPanel
+          title={label}
+          people={people}
+          onChoose={choose}
+          onClose={() => setPeople(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { hasDuty, LIMITS } from '@lanetend/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, CountBadge, IconButton, Row, SearchField } from '../../../components/ui';
+import { useI18n } from '../../../i18n';
+import { preparePoolSearch, searchPool } from '../../../stores/poolStore';
+import { useUser } from '../../../stores/sessionStore';
+import { height } from '../../../theme';
+import { countFilters } from '../../../utils/poolFilters';
+import FilterPanel from './FilterPanel';
+
+/** The search field, with the ways to the filters and the workload. `count` is how many orders match. */
+export default function PoolSearch({ view, count }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const user = useUser();
+  const [filtering, setFiltering] = useState(false);
+  const filterCount = countFilters(view);
+
+  return (
+    <Row padded>
+      <Column fill>
+        <SearchField
+          testID="pool-search"
+          label={t('pool.search')}
+          value={view.search}
+          maxLength={LIMITS.search}
+          onFocus={preparePoolSearch}
+          onChange={searchPool}
+        />
+      </Column>
+      <View>
+        <IconButton
+          testID="pool-filters"
+          icon="tune-variant"
+          color={filterCount > 0 ? 'accentText' : 'text'}
+          label={t(`pool.filter.${filterCount > 0 ? 'titleWithCount' : 'title'}`, {
+            count: filterCount,
+          })}
+          onPress={() => setFiltering(true)}
+          style={styles.button}
+        />
+        <CountBadge count={filterCount} style={styles.badge} />
+      </View>
+      {hasDuty(user, 'viewReport') && (
+        <IconButton
+          icon="account-group-outline"
+          label={t('pool.workload.title')}
+          onPress={() => navigation.navigate('Workload')}
+          style={styles.button}
+        />
+      )}
+      {filtering && <FilterPanel view={view} count={count} onClose={() => setFiltering(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: height.field },
+  badge: { position: 'absolute', top: -6, right: -6, pointerEvents: 'none' },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Tappable, Text } from '../../../components/ui';
+import { useI18n } from '../../../i18n';
+import { choosePoolView } from '../../../stores/poolStore';
+import { radius, space } from '../../../theme';
+import { isEndedStatus } from '../../../utils/poolFilters';
+
+function Tool({ icon, words, color = 'textQuiet', ...tappable }) {
+  return (
+    <Tappable style={styles.tool} {...tappable}>
+      <Icon name={icon} size={16} color={color} />
+      <Text color={color} strong>
+        {words}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** The line over the rows: what is late, the order of the rows, and selecting several. */
+export default function PoolTools({ view, overdueCount, selection }) {
+  const { t } = useI18n();
+  const otherSort = view.sort === 'deadline' ? 'newest' : 'deadline';
+  const sortName = t(`pool.sort.${view.sort}`);
+
+  return (
+    <View style={styles.tools}>
+      {!isEndedStatus(view.status) && (
+        <Tool
+          testID="pool-sort"
+          icon="swap-vertical"
+          words={sortName}
+          label={t('pool.sort.label', { current: sortName, next: t(`pool.sort.${otherSort}`) })}
+          onPress={() => choosePoolView({ sort: otherSort })}
+        />
+      )}
+      {overdueCount > 0 && (
+        <Tool
+          role="checkbox"
+          aria-checked={view.overdue}
+          icon={view.overdue ? 'check' : 'clock-alert-outline'}
+          color="danger"
+          words={t('pool.load.overdue', { count: overdueCount })}
+          onPress={() => choosePoolView({ overdue: !view.overdue })}
+        />
+      )}
+      <View style={styles.end}>
+        {selection && (
+          <Tool
+            testID="pool-select"
+            role="checkbox"
+            aria-checked={Boolean(selection.ticked)}
+            icon={
+              selection.ticked ? 'checkbox-multiple-marked' : 'checkbox-multiple-marked-outline'
+            }
+            color="accentText"
+            words={t('pool.select.start')}
+            onPress={selection.ticked ? selection.end : () => selection.selectOnly([])}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    paddingHorizontal: space.page,
+  },
+  end: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginLeft: 'auto' },
+  tool: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    borderRadius: radius.inner,
+  },
+});

@@ -1,0 +1,100 @@
+import { mayTake, obstacleTo, Refusal } from '@lanetend/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import DispatchPanel from '../../../components/staff/DispatchPanel';
+import { Button, ConfirmDialog, IconButton, Row, Text } from '../../../components/ui';
+import { useI18n } from '../../../i18n';
+import { takeActionOnEach } from '../../../stores/orderActions';
+import { useUser } from '../../../stores/sessionStore';
+import { space } from '../../../theme';
+import { batchActionsOf } from '../../../utils/batches';
+import { MOST_SELECTED } from './useSelection';
+
+/** What can be done with the ticked orders. `onDone` hears the batch: `{ action, orders, refused }`. */
+export default function SelectionBar({ selection, rows, onDone }) {
+  const { t, describeFailure } = useI18n();
+  const user = useUser();
+  const [asked, setAsked] = useState(null);
+
+  const orders = [...selection.ticked.values()];
+  const actions = batchActionsOf(user);
+  const fitFor = (action) => orders.filter((order) => mayTake(action, order, user));
+  const isActionable = (order) => actions.some((action) => mayTake(action, order, user));
+  const refusalOf = (action, order) => new Refusal(obstacleTo(action, order, user));
+
+  function conclude({ refused }) {
+    const unfit = orders
+      .filter((order) => !mayTake(asked, order, user))
+      .map((order) => ({ order, refusal: refusalOf(asked, order) }));
+    onDone({ action: asked, orders, refused: [...unfit, ...refused] });
+  }
+
+  const closeAll = async () =>
+    conclude({ refused: await takeActionOnEach(fitFor('close'), { action: 'close' }) });
+
+  const count = orders.length;
+  const stuck = count > 0 && !orders.some(isActionable);
+  return (
+    <>
+      <Row style={styles.summary}>
+        <Text strong aria-live="polite" style={styles.grow}>
+          {count === 0
+            ? t('pool.select.prompt')
+            : t(`pool.select.${count < MOST_SELECTED ? 'count' : 'most'}`, { count })}
+        </Text>
+        <Button
+          variant="link"
+          label={t(count > 0 ? 'pool.select.none' : 'pool.select.all')}
+          onPress={() => selection.selectOnly(count > 0 ? [] : rows.filter(isActionable))}
+        />
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('pool.select.end')}
+          onPress={selection.end}
+        />
+      </Row>
+      {stuck && (
+        <Text variant="note" color="warning">
+          {describeFailure(refusalOf(actions.at(-1), orders[0])).message}
+        </Text>
+      )}
+      <Row wrap>
+        {actions.map((action) => (
+          <Button
+            key={action}
+            testID={`selection-${action}`}
+            variant={fitFor(action).length > 0 ? 'filled' : 'quiet'}
+            label={t(`pool.select.${action}`, { count: fitFor(action).length })}
+            disabled={fitFor(action).length === 0}
+            onPress={() => setAsked(action)}
+            style={styles.grow}
+          />
+        ))}
+      </Row>
+      {asked === 'dispatch' && (
+        <DispatchPanel
+          orders={fitFor('dispatch')}
+          onDone={conclude}
+          onClose={() => setAsked(null)}
+        />
+      )}
+      {asked === 'close' && (
+        <ConfirmDialog
+          title={t('pool.select.closeTitle', { count: fitFor('close').length })}
+          message={t('pool.select.closeLine')}
+          confirmLabel={t('pool.select.closeConfirm', { count: fitFor('close').length })}
+          dismissLabel={t('common.back')}
+          onConfirm={closeAll}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginTop: -space.sm, marginBottom: -space.xs, marginRight: -space.md },
+  grow: { flexGrow: 1 },
+});

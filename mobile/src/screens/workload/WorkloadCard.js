@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import CallButton from '../../components/CallButton';
+import { Card, Column, InitialsDisc, Row, Text } from '../../components/ui';
+import { useI18n } from '../../i18n';
+import { height, radius, space, useStyles } from '../../theme';
+
+const PART_INKS = { overdue: 'danger', unaccepted: 'info', onHold: 'textQuiet' };
+
+/** One person's load. The bar is drawn against the `heaviest` load in the list. */
+export default function WorkloadCard({ person, load, heaviest, onPress }) {
+  const { t, formatList } = useI18n();
+  const styles = useStyles(themedStyles);
+  const trades = formatList(person.trades.map((type) => t(`vocabulary.trade.${type}`)));
+  const share = (count) => ({ width: `${(100 * count) / heaviest}%` });
+
+  return (
+    <View testID="workload-card">
+      <Card onPress={onPress}>
+        <Row gap="md" style={styles.who}>
+          <InitialsDisc name={person.name} tone="neutral" />
+          <Column fill style={styles.names}>
+            <Text variant="lead">{person.name}</Text>
+            {trades ? (
+              <Text variant="note" color="textQuiet">
+                {trades}
+              </Text>
+            ) : null}
+          </Column>
+        </Row>
+        {load.open > 0 && (
+          <View style={styles.bar}>
+            <View style={[styles.late, share(load.overdue)]} />
+            <View style={[styles.inTime, share(load.open - load.overdue)]} />
+          </View>
+        )}
+        <Row wrap style={styles.figures}>
+          <Text color={load.open > 0 ? 'text' : 'success'} strong>
+            {load.open > 0 ? t('pool.load.open', { count: load.open }) : t('pool.load.free')}
+          </Text>
+          {Object.entries(PART_INKS).map(
+            ([part, ink]) =>
+              load[part] > 0 && (
+                <Text key={part} color={ink}>
+                  {t(`pool.load.${part}`, { count: load[part] })}
+                </Text>
+              ),
+          )}
+        </Row>
+      </Card>
+      <CallButton phone={person.phone} name={person.name} style={styles.call} />
+    </View>
+  );
+}
+
+const themedStyles = ({ colors, tones }) =>
+  StyleSheet.create({
+    who: { minHeight: height.touch, paddingRight: height.touch + space.sm },
+    names: { gap: 2 },
+    call: { position: 'absolute', top: space.lg, right: space.lg },
+    bar: {
+      flexDirection: 'row',
+      height: 6,
+      marginTop: space.xs,
+      backgroundColor: colors.rule,
+      borderRadius: radius.round,
+      overflow: 'hidden',
+    },
+    late: { backgroundColor: tones.danger.solid },
+    inTime: { backgroundColor: colors.outline },
+    figures: { columnGap: space.md, rowGap: 2 },
+  });
