@@ -24,7 +24,10 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
-  // The build that phones get needs XMLHttpRequest, which Jest only pretends to have.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // The build that phones get needs XMLHttpRequest, which Jest only pretends to have.
+    '^axios$': require.resolve('axios'),
+    '/lib/push$': '<rootDir>/../test/standin/local-push.js',
+  },
   testTimeout: 60_000,
 };

@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -6,5 +8,15 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// A test build can name a file that takes the place of src/lib/push.js.
+if (process.env.LANETEND_PUSH_MODULE) {
+  const filePath = path.resolve(__dirname, '..', process.env.LANETEND_PUSH_MODULE);
+  config.watchFolders.push(path.dirname(filePath));
+  config.resolver.resolveRequest = (context, name, platform) =>
+    name.endsWith('./lib/push')
+      ? { type: 'sourceFile', filePath }
+      : context.resolveRequest(context, name, platform);
+}
 
 module.exports = config;

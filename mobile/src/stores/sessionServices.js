@@ -2,6 +2,7 @@ import { onOtherTabWrite } from '../offline/device/otherTabs';
 import { keepContractsFresh } from './contractStore';
 import { forgetPoolSearch } from './poolStore';
 import { keepPickerReady, watchChosenProperty } from './propertyStore';
+import { listenForPush } from './pushStore';
 import { keepFresh } from './refreshStore';
 import { watchReconnection } from './submitStore';
 
@@ -15,6 +16,7 @@ const followOtherTabs = (workspace) =>
 export const SESSION_SERVICES = [
   watchChosenProperty,
   keepFresh,
+  listenForPush,
   keepPickerReady,
   keepContractsFresh,
   forgetPoolSearch,
