@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 
 import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository.js';
-import { properties } from '../schemas/accounts.schema.js';
+import { installation, properties } from '../schemas/accounts.schema.js';
 
 const { id, name, code, revision, openCount, lastOrderNumber } = properties;
 const PROPERTY = { id, name, code, revision, openCount };
@@ -10,6 +10,10 @@ const PROPERTY = { id, name, code, revision, openCount };
 @Injectable()
 export class PropertiesRepository extends Repository {
   #list = this.select(GIVEN_SCOPE, properties, PROPERTY).orderBy(code).prepare('properties_list');
+
+  #position = this.select(GIVEN_SCOPE, properties, { epoch: installation.epoch, revision })
+    .crossJoin(installation)
+    .prepare('properties_position');
 
   // The weaker lock lets others go on adding rows that merely refer to the property.
   #lock = this.select(GIVEN_SCOPE, properties, { id })
@@ -29,6 +33,10 @@ export class PropertiesRepository extends Repository {
 
   list({ propertyIds }) {
     return this.#list.execute({ propertyIds });
+  }
+
+  position({ propertyIds }) {
+    return firstRow(this.#position.execute({ propertyIds }));
   }
 
   listAll() {

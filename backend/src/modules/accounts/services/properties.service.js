@@ -1,7 +1,7 @@
 import { Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
-import { found } from '../../../shared/access.js';
+import { found, narrowScope } from '../../../shared/access.js';
 import { Database } from '../../../shared/db/database.js';
 import { Clock } from '../../../shared/time/clock.js';
 import { InstallationRepository } from '../repositories/installation.repository.js';
@@ -33,6 +33,11 @@ export class PropertiesService {
       serverTime: this.clock.instant(),
       utcOffsetMinutes: this.clock.utcOffsetMinutes(),
     };
+  }
+
+  /** `{ epoch, revision }`: how far a property's history has come. */
+  positionOf(scope, propertyId) {
+    return this.properties.position(narrowScope(scope, propertyId));
   }
 
   /** The first step of a write: until its transaction ends, other writes to these properties wait. */

@@ -1,7 +1,6 @@
 import { Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
-import { narrowScope } from '../../../shared/access.js';
 import { toCursor } from '../../../shared/http/paging.js';
 import { PropertiesService } from '../../accounts/services/properties.service.js';
 import { OrderListsRepository } from '../repositories/order-lists.repository.js';
@@ -21,15 +20,11 @@ export class OrderChangesService {
   }
 
   async read(actor, { propertyId, cursor, limit }) {
-    const now = await this.properties.overview(narrowScope(actor, propertyId));
-    const [{ revision: latest }] = now.items;
+    const now = await this.properties.positionOf(actor, propertyId);
+    const latest = now.revision;
+    const beginning = [now.epoch, propertyId, latest, 0];
 
-    const [epoch, cursorPropertyId, joinedAt, reached] = cursor ?? [
-      now.epoch,
-      propertyId,
-      latest,
-      0,
-    ];
+    const [epoch, cursorPropertyId, joinedAt, reached] = cursor ?? beginning;
     if (cursorPropertyId !== propertyId) throw Refusal.ofField('cursor', 'malformed');
     if (epoch !== now.epoch || Math.max(joinedAt, reached) > latest) {
       throw new Refusal('cursor_expired');
