@@ -317,6 +317,7 @@ CREATE INDEX "orders_by_assigneeid" ON "orders" USING btree ("property_id","assi
 CREATE INDEX "orders_by_creatorid" ON "orders" USING btree ("property_id","creator_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_paymentstatus" ON "orders" USING btree ("property_id","payment_status","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_creation" ON "orders" USING btree ("property_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_completion" ON "orders" USING btree ("property_id","completed_at") WHERE "orders"."completed_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_by_revision" ON "orders" USING btree ("property_id","revision");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("property_id","revision") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress', 'completed');--> statement-breakpoint
 CREATE INDEX "orders_unfinished" ON "orders" USING btree ("property_id","due_at") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress');--> statement-breakpoint

@@ -9,6 +9,7 @@ import { InspectionRoundsModule } from './modules/inspections/inspections.module
 import { OrdersModule } from './modules/orders/orders.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { PushModule } from './modules/push/push.module.js';
+import { ReportsModule } from './modules/reports/reports.module.js';
 import { SharedModule } from './shared/shared.module.js';
 
 // prettier-ignore
@@ -22,6 +23,7 @@ const DOMAINS = [
   OrdersModule,
   PhotosModule,
   PushModule,
+  ReportsModule,
 ];
 
 @Module({ imports: DOMAINS })

@@ -1,1 +1,12 @@
-export default [];
+import ReportScreen from '../../screens/report/ReportScreen';
+
+export default [
+  {
+    name: 'Report',
+    component: ReportScreen,
+    path: 'report',
+    title: 'report.title',
+    duty: 'viewReport',
+    more: { icon: 'chart-box-outline' },
+  },
+];

@@ -61,6 +61,27 @@ export class OrderListsRepository extends Repository {
       .orderBy(...LATEST_FIRST);
   }
 
+  /** The ids of up to `count` orders that match, latest first. Which are left out is not defined. */
+  async matchingIds(scope, filters, count) {
+    const some = this.select(scope, orders, { id, receivedAt })
+      .where(matching(filters))
+      .orderBy(orders.propertyId, receivedAt)
+      .limit(count)
+      .as('some');
+    const [{ ids }] = await this.unscoped
+      .select({ ids: sql`json_agg(id order by received_at desc, id desc)` })
+      .from(some);
+    return ids ?? [];
+  }
+
+  withIds(ids) {
+    return this.unscoped
+      .select(LISTED_ORDER)
+      .from(orders)
+      .where(anyOf(id, ids))
+      .orderBy(...LATEST_FIRST);
+  }
+
   /**
    * The next `count` orders by revision, after `reached`. Those that had ended by the revision
    * `joinedAt` are left out. One statement reads them, so they are of one moment.

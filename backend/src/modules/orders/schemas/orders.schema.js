@@ -5,7 +5,7 @@ import {
   PRIORITIES,
   UNFINISHED_STATUSES,
 } from '@lanetend/rules';
-import { inArray } from 'drizzle-orm';
+import { inArray, isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -92,6 +92,9 @@ export const orders = pgTable(
       ),
     ),
     index('orders_by_creation').on(table.propertyId, table.createdAt),
+    index('orders_by_completion')
+      .on(table.propertyId, table.completedAt)
+      .where(isNotNull(table.completedAt)),
     uniqueIndex('orders_by_revision').on(table.propertyId, table.revision),
     index('orders_open').on(table.propertyId, table.revision).where(statusIn(table, OPEN_STATUSES)),
     index('orders_unfinished')
