@@ -2,7 +2,7 @@ import { HOUR, LIMITS, MINUTE } from '@lanetend/rules';
 import { readSheet } from 'read-excel-file/node';
 import { beforeEach, expect, test } from 'vitest';
 
-import { orderIn, raiseOrder } from '../support/index.js';
+import { act, orderIn, raiseOrder } from '../support/index.js';
 import { copyOrder } from '../support/order-copies.js';
 import { officeForThisFile } from './test-office.js';
 
@@ -78,8 +78,16 @@ test('an export holds the rows of the list with the same filters, and none from 
   await raiseOrder(manager, { type: 'security', location: 'East gate' });
   await orderIn(office, 'closed', { creator: manager });
   await orderIn(office, 'cancelled', { creator: manager });
+  const begun = await orderIn(office, 'in_progress', { creator: manager });
+  await act(office.admin, begun, 'hold', { note: 'Nobody home' });
 
-  const queries = [{}, { status: 'closed,cancelled' }, { q: 'ＥＡＳＴ' }, { to: '2020-01-01' }];
+  const queries = [
+    {},
+    { status: 'closed,cancelled' },
+    { q: 'ＥＡＳＴ' },
+    { onHold: true },
+    { to: '2020-01-01' },
+  ];
   const counts = [];
   for (const query of queries) {
     const { items } = await manager.get('/orders', query);
@@ -87,7 +95,7 @@ test('an export holds the rows of the list with the same filters, and none from 
     expect(rows.map((row) => row['Order number'])).toEqual(items.map(({ number }) => number));
     counts.push(rows.length);
   }
-  expect(counts).toEqual([3, 2, 1, 0]);
+  expect(counts).toEqual([4, 2, 1, 1, 0]);
 });
 
 test('long exports asked for together each have every order, latest first', async () => {

@@ -73,6 +73,21 @@ test('the list filters by property, assignee and creator', async () => {
   expect(await namesFound({ creatorId: worker.id })).toEqual(['gate']);
 });
 
+test('an order is listed as on hold from its hold until it is resumed', async () => {
+  const { id: propertyId } = await office.addProperty();
+  const idsFound = async (onHold) =>
+    (await admin.get('/orders', { propertyId, onHold })).items.map(({ id }) => id);
+  await orderIn(office, 'in_progress', { propertyId });
+  const order = await orderIn(office, 'in_progress', { propertyId });
+
+  const held = await act(admin, order, 'hold', { note: 'Waiting for parts' });
+  expect(await idsFound(true)).toEqual([order.id]);
+  expect(await idsFound(false)).toHaveLength(2);
+
+  await act(admin, held, 'resume');
+  expect(await idsFound(true)).toEqual([]);
+});
+
 test('a listed order is the whole order less its events', async () => {
   const [listed] = (await admin.get('/orders', { status: 'closed' })).items;
   const { events, ...rest } = await admin.get(`/orders/${listed.id}`);

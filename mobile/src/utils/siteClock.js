@@ -6,8 +6,17 @@ export function readServerClock({ serverTime, utcOffsetMinutes }) {
   return { skew: time - Date.now(), serverTime: time, utcOffsetMinutes };
 }
 
+const listeners = new Set();
+
 export function setSiteClock(latest) {
   reading = latest;
+  listeners.forEach((listener) => listener());
+}
+
+/** Calls `listener` whenever the clock is set. Returns the way to stop. */
+export function onSiteClockSet(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 /** The time at the site. A phone whose clock has been reset stays at the last contact. */

@@ -51,7 +51,6 @@ function OrderRow({
         {showAssignee && order.assigneeId ? (
           <FactLine icon="account-outline">{order.assigneeName}</FactLine>
         ) : null}
-        <UnacceptedLine order={order} now={now} />
         {isUnfinished(order) ? (
           <DeadlineLine order={order} now={now} />
         ) : (
@@ -61,7 +60,8 @@ function OrderRow({
             })}
           </FactLine>
         )}
-        <OrderFlags order={order} style={styles.flags} />
+        <OrderFlags order={order} />
+        <UnacceptedLine order={order} now={now} />
       </Pressable>
       {onDispatch && <RowAction order={order} disabled={isCheckbox} onDispatch={onDispatch} />}
     </View>
@@ -104,7 +104,7 @@ export default memo(OrderRow);
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  number: { flexGrow: 1, flexBasis: '40%', letterSpacing: 0.4 },
+  number: { flexGrow: 1, letterSpacing: 0.4 },
   facts: { gap: space.xs },
   foot: {
     flexDirection: 'row',
@@ -114,6 +114,15 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginTop: space.xs - space.lg,
   },
-  progress: { flexGrow: 1, flexBasis: '52%', alignSelf: 'stretch', gap: space.xs },
-  flags: { marginTop: 2 },
+  progress: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexBasis: '52%',
+    alignSelf: 'stretch',
+    alignContent: 'flex-start',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
 });

@@ -41,8 +41,13 @@ export default function DispatchPanel({ orders: ordersNow, onDone, onClose }) {
 
   return (
     <CandidatePanel title={title.trim()} orders={orders} onChoose={dispatchTo} onClose={onClose}>
-      <Column gap="xs">
-        {sole && <Text numberOfLines={2}>{`${sole.location} · ${sole.description}`}</Text>}
+      <Column gap="sm">
+        {sole && (
+          <Text
+            color="textQuiet"
+            numberOfLines={2}
+          >{`${sole.location} · ${sole.description}`}</Text>
+        )}
         <UrgencyFields orders={orders} changes={changes} onChange={setChanges} />
       </Column>
       {heldCount > 0 && (

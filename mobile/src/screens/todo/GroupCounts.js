@@ -16,7 +16,8 @@ const USUAL_ROLES = {
   inspections: ['field'],
 };
 
-const TWO_COLUMNS_FROM_SCALE = 1.2;
+/** From this text size the cards lie flat, and those that count nothing give up their room. */
+const LARGE_TEXT = 1.2;
 
 /** A small card for each group, which leads to it. Even six leave the first row of work in view. */
 export default function GroupCounts({ groups, onPress }) {
@@ -24,10 +25,11 @@ export default function GroupCounts({ groups, onPress }) {
   const styles = useStyles(themedStyles);
   const user = useUser();
 
+  const flat = textScale() >= LARGE_TEXT;
   const shown = Object.entries(groups).filter(
-    ([group, { length }]) => length > 0 || hasRole(user, ...USUAL_ROLES[group]),
+    ([group, { length }]) => length > 0 || (!flat && hasRole(user, ...USUAL_ROLES[group])),
   );
-  const inTwos = shown.length === 4 || textScale() >= TWO_COLUMNS_FROM_SCALE;
+  const share = shown.length === 4 ? styles.half : styles.third;
 
   return (
     <View style={styles.grid}>
@@ -38,7 +40,7 @@ export default function GroupCounts({ groups, onPress }) {
           label={`${t(`todo.card.${group}`)} ${length}`}
           resting={length === 0}
           onPress={() => onPress(group)}
-          style={[styles.card, inTwos ? styles.half : styles.third]}
+          style={[styles.card, flat ? styles.flat : share]}
         >
           <Text variant="title" color={length > 0 ? 'text' : 'caption'}>
             {length}
@@ -68,5 +70,12 @@ const themedStyles = ({ colors }) =>
       borderRadius: radius.control,
     },
     third: { flexBasis: '28%' },
-    half: { minWidth: '47%' },
+    half: { flexBasis: '40%' },
+    flat: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      paddingVertical: 0,
+      paddingRight: space.md,
+    },
   });

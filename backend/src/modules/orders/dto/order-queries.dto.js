@@ -20,6 +20,7 @@ export const orderFilters = field.inDayOrder(
     creatorId: commaList(field.id),
     paymentStatus: commaList(field.choice(ORDER_PAYMENT_STATES)),
     overdue: z.stringbool().optional(),
+    onHold: z.stringbool().optional(),
     from: field.day.optional(),
     to: field.day.optional(),
     q: searchText,

@@ -1,6 +1,6 @@
 import { OPEN_STATUSES, PERIODS, UNFINISHED_STATUSES } from '@lanetend/rules';
 import { Injectable } from '@nestjs/common';
-import { and, desc, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, gt, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { scopeOf } from '../../../shared/access.js';
@@ -21,12 +21,13 @@ const createdUntil = (end) =>
     lte(receivedAt, sql`${end}::timestamptz + ${`${PERIODS.oldestDraftTime} ms`}::interval`),
   );
 
-function matching({ start, end, overdueAt, q, cursor, ...values }) {
+function matching({ start, end, overdueAt, onHold, q, cursor, ...values }) {
   const conditions = [
     ...VALUE_FILTERS.map((name) => values[name] && anyOf(orders[name], values[name])),
     start && createdFrom(start),
     end && createdUntil(end),
     overdueAt && and(statusIn(orders, UNFINISHED_STATUSES), lt(orders.dueAt, overdueAt)),
+    onHold && and(statusIn(orders, ['in_progress']), isNotNull(orders.holdReason)),
     q && containsText(orders.searchText, q),
     cursor && sql`(${receivedAt}, ${id}) < ${cursor}`,
   ];

@@ -25,6 +25,7 @@ export default function PoolSearch({ view, count }) {
         <SearchField
           testID="pool-search"
           label={t('pool.search')}
+          placeholder={t('pool.searchShort')}
           value={view.search}
           maxLength={LIMITS.search}
           onFocus={preparePoolSearch}

@@ -34,20 +34,24 @@ export default function SelectionBar({ selection, rows, onDone }) {
     conclude({ refused: await takeActionOnEach(fitFor('close'), { action: 'close' }) });
 
   const count = orders.length;
-  const stuck = count > 0 && !orders.some(isActionable);
+  const possible = actions.filter((action) => fitFor(action).length > 0);
+  const stuck = count > 0 && possible.length === 0;
+  const offered = possible.length > 0 ? possible : [actions.at(stuck ? -1 : 0)];
   return (
     <>
       <Row style={styles.summary}>
-        <Text strong aria-live="polite" style={styles.grow}>
-          {count === 0
-            ? t('pool.select.prompt')
-            : t(`pool.select.${count < MOST_SELECTED ? 'count' : 'most'}`, { count })}
-        </Text>
-        <Button
-          variant="link"
-          label={t(count > 0 ? 'pool.select.none' : 'pool.select.all')}
-          onPress={() => selection.selectOnly(count > 0 ? [] : rows.filter(isActionable))}
-        />
+        <Row fill wrap style={styles.count}>
+          <Text strong aria-live="polite" style={styles.grow}>
+            {count === 0
+              ? t('pool.select.prompt')
+              : t(`pool.select.${count < MOST_SELECTED ? 'count' : 'most'}`, { count })}
+          </Text>
+          <Button
+            variant="link"
+            label={t(count > 0 ? 'pool.select.none' : 'pool.select.all')}
+            onPress={() => selection.selectOnly(count > 0 ? [] : rows.filter(isActionable))}
+          />
+        </Row>
         <IconButton
           variant="plain"
           icon="close"
@@ -57,17 +61,16 @@ export default function SelectionBar({ selection, rows, onDone }) {
       </Row>
       {stuck && (
         <Text variant="note" color="warning">
-          {describeFailure(refusalOf(actions.at(-1), orders[0])).message}
+          {describeFailure(refusalOf(offered[0], orders[0])).message}
         </Text>
       )}
       <Row wrap>
-        {actions.map((action) => (
+        {offered.map((action) => (
           <Button
             key={action}
             testID={`selection-${action}`}
-            variant={fitFor(action).length > 0 ? 'filled' : 'quiet'}
             label={t(`pool.select.${action}`, { count: fitFor(action).length })}
-            disabled={fitFor(action).length === 0}
+            disabled={possible.length === 0}
             onPress={() => setAsked(action)}
             style={styles.grow}
           />
@@ -96,5 +99,6 @@ export default function SelectionBar({ selection, rows, onDone }) {
 
 const styles = StyleSheet.create({
   summary: { marginTop: -space.sm, marginBottom: -space.xs, marginRight: -space.md },
+  count: { rowGap: 0 },
   grow: { flexGrow: 1 },
 });
