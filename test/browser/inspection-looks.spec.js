@@ -14,6 +14,7 @@ import {
   expectAccessible,
   saveScreenshot,
   setTextSize,
+  shown,
   signIn,
   test,
 } from './support/index.js';
@@ -43,7 +44,8 @@ const WORDS = {
 const LOOKS = [
   { locale: 'zh-CN', colorScheme: 'light', width: 390, textSize: 100 },
   { locale: 'en-GB', colorScheme: 'dark', width: 320, textSize: 100 },
-  { locale: 'zh-CN', colorScheme: 'dark', width: 320, textSize: 150 },
+  { locale: 'zh-CN', colorScheme: 'dark', width: 320, textSize: 200 },
+  { locale: 'en-GB', colorScheme: 'light', width: 320, textSize: 200 },
 ];
 
 for (const { locale, colorScheme, width, textSize } of LOOKS) {
@@ -94,6 +96,8 @@ for (const { locale, colorScheme, width, textSize } of LOOKS) {
       await check('3-blocked');
 
       await button(page, t('common.back')).click();
+      await shown(page, t('vocabulary.allProperties')).click();
+      await shownPart(page, 'property-name').getByText(property).click();
       await button(page, t('inspections.statistics.short')).click();
       await expect(page.getByTestId('abnormal-chart').locator('svg').first()).toBeVisible();
       await check('4-statistics');

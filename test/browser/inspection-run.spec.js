@@ -82,6 +82,7 @@ test('acceptance 4: a whole run works offline, outlives a reload and goes with S
   await page.getByTestId('result-save').click();
   await expect(page.getByTestId('result-form')).toHaveCount(0);
   await finish(page, t);
+  await openTab(page, 'Inspection');
   await expect(shownPart(page, 'task-row')).toContainText(t('vocabulary.syncState.local'));
   expect(await tasksOf(people.field)).toMatchObject([{ status: 'due' }]);
 

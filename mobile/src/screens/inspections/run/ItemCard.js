@@ -17,6 +17,7 @@ export default function ItemCard({ task, isOpen, isBlocking, scrollCue, onOpen, 
     if (scrollCue) reveal(frame.current);
   }, [reveal, scrollCue]);
 
+  const canOpen = !isOpen && !task.finishedAt;
   const edge = isOpen ? 'active' : undefined;
   const problem = t(result ? 'inspections.run.needsSaving' : 'inspections.run.needsResult');
 
@@ -25,10 +26,10 @@ export default function ItemCard({ task, isOpen, isBlocking, scrollCue, onOpen, 
       <Card
         testID="inspection-item"
         tone={isBlocking ? 'danger' : edge}
-        {...(!isOpen && !task.finishedAt && { onPress: () => onOpen(item.id) })}
+        {...(canOpen && { onPress: () => onOpen(item.id) })}
         actions={result && !isOpen && <ItemResult task={task} item={item} result={result} />}
       >
-        <ItemHeading {...stop} isOpen={isOpen} isBlocking={isBlocking} />
+        <ItemHeading {...stop} isOpen={isOpen} canOpen={canOpen} isBlocking={isBlocking} />
         {isOpen && isBlocking && <Notice testID="item-problem" tone="danger" message={problem} />}
         {isOpen && <ResultForm task={task} item={item} result={result} onDone={onDone} />}
       </Card>

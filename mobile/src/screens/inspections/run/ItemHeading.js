@@ -2,15 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import SyncPill from '../../../components/drafts/SyncPill';
 import OutcomePill from '../../../components/inspections/OutcomePill';
-import { FactLine, Pill, Row, Text } from '../../../components/ui';
+import { FactLine, Icon, Pill, Row, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 
-export default function ItemHeading({ item, number, isOpen, ...state }) {
+export default function ItemHeading({ item, number, isOpen, canOpen, ...state }) {
   return (
     <>
-      <Row wrap>
-        <Text variant="lead" style={styles.name}>{`${number}. ${item.name}`}</Text>
-        {!isOpen && <Marks {...state} />}
+      <Row>
+        <Row wrap fill>
+          <Text variant="lead" style={styles.name}>{`${number}. ${item.name}`}</Text>
+          {!isOpen && <Marks {...state} />}
+        </Row>
+        {canOpen && <Icon name="chevron-down" color="caption" />}
       </Row>
       {item.equipmentLocation ? (
         <FactLine icon="map-marker-outline">{item.equipmentLocation}</FactLine>

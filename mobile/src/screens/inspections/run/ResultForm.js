@@ -1,5 +1,6 @@
 import { ABNORMAL_TYPES, LIMITS, OUTCOMES, resultInput } from '@lanetend/rules';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import useSavedForm from '../../../components/drafts/useSavedForm';
 import { Form, FormChoice, FormText, SubmitButton } from '../../../components/forms';
@@ -8,6 +9,7 @@ import { Button, Column } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { resultFormKey } from '../../../stores/resultForms';
 import { recordResult } from '../../../stores/taskActions';
+import { height } from '../../../theme';
 
 const valuesOf = (result) => ({
   // Most items are normal. The button names the outcome, so none is saved unseen.
@@ -64,6 +66,7 @@ export default function ResultForm({ task, item, result, onDone }) {
           name="note"
           label={t('inspections.form.note')}
           limit={LIMITS.note}
+          style={styles.note}
         />
         <SubmitButton testID="result-save" label={t(`inspections.form.save.${outcome}`)} />
         {result && (
@@ -73,3 +76,6 @@ export default function ResultForm({ task, item, result, onDone }) {
     </Form>
   );
 }
+
+// Few items get a note, and a short field keeps Save within reach without scrolling.
+const styles = StyleSheet.create({ note: { minHeight: height.large } });

@@ -1,0 +1,18 @@
+import { button } from './pages.js';
+
+/** Picks files with the button `label`. `files` holds the bytes of each by its name. */
+export async function pickFiles(page, label, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, label).click(),
+  ]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/pdf' })),
+  );
+}
+
+/** The page inside the document viewer. */
+export const viewerOf = (page) => page.getByTestId('viewer').contentFrame();
+
+export const openFile = (page, title) =>
+  page.getByTestId('file-row').filter({ hasText: title }).click();
