@@ -3,11 +3,13 @@ import { Command } from 'commander';
 import { OperatorError } from '../shared/config/operator-error.js';
 import { VERSION } from '../shared/config/package.js';
 import { isDiskFull } from '../shared/errors.js';
+import { resetPasswordCommand } from './reset-password.command.js';
 import { serveCommand } from './serve.command.js';
 
 // prettier-ignore
 const COMMANDS = [
   serveCommand,
+  resetPasswordCommand,
 ];
 
 export async function runCommandLine(argv) {

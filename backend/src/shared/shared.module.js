@@ -7,6 +7,7 @@ import { DatabaseUpkeep } from './db/upkeep.js';
 import { FileStore } from './files/file-store.js';
 import { UploadSizeGuard } from './http/uploads.js';
 import { LOGGER } from './logger.js';
+import { Operations } from './operations.js';
 import { PasswordHasher } from './password-hasher.js';
 import { WriteReceipts } from './receipts/write-receipts.js';
 import { Clock } from './time/clock.js';
@@ -25,6 +26,7 @@ export class SharedModule {
       DatabaseUpkeep,
       FileStore,
       Notices,
+      Operations,
       PasswordHasher,
       TimedJobs,
       UploadSizeGuard,

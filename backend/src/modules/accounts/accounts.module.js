@@ -15,6 +15,7 @@ import { AccessChanged, SignInEnded } from './services/accounts.listeners.js';
 import { AccountsService } from './services/accounts.service.js';
 import { CredentialsService } from './services/credentials.service.js';
 import { GuessLimitService } from './services/guess-limit.service.js';
+import { PasswordResetService } from './services/password-reset.service.js';
 import { PropertiesService } from './services/properties.service.js';
 import { SetupService } from './services/setup.service.js';
 import { SignInsService } from './services/sign-ins.service.js';
@@ -38,6 +39,7 @@ const OFFERED = [
     CredentialsService,
     GuessLimitService,
     InstallationRepository,
+    PasswordResetService,
     PropertiesRepository,
     SetupService,
     SignInGuard,

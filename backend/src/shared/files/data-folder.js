@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import { chmod, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -16,6 +16,16 @@ export class DataFolderInUse extends OperatorError {
         'Stop that one, or set LANETEND_DATA_DIR.',
     );
   }
+}
+
+export const embeddedDatabaseIn = (folder) => path.join(folder, 'database');
+
+/** For commands that would otherwise make a new, empty installation when run in the wrong place. */
+export function requireInstallation({ dataDir, databaseUrl }) {
+  if (databaseUrl || existsSync(embeddedDatabaseIn(dataDir))) return;
+  throw new OperatorError(
+    `No Lanetend data can be read in ${dataDir}. Check LANETEND_DATA_DIR, and run this as its owner.`,
+  );
 }
 
 /** Makes the folder if need be, and closes it to everyone but its owner. */

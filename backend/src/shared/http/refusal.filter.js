@@ -1,14 +1,13 @@
 import { LIMITS, Refusal } from '@lanetend/rules';
 import { Catch, HttpException, HttpStatus } from '@nestjs/common';
 
-import { causeChain, isDiskFull } from '../errors.js';
+import { refusalIn } from '../errors.js';
 import { localeOf } from './decorators.js';
 import { tooLarge } from './uploads.js';
 
 function asRefusal(error, request) {
-  const refusal = causeChain(error).find((cause) => cause instanceof Refusal);
+  const refusal = refusalIn(error);
   if (refusal) return refusal;
-  if (isDiskFull(error)) return new Refusal('disk_full');
 
   const status = error instanceof HttpException ? error.getStatus() : 500;
   if (status === HttpStatus.NOT_FOUND) return new Refusal('not_found');

@@ -51,7 +51,8 @@ export class CredentialsService {
   async #prove(account, password, address) {
     const key = signInKey(account);
     const credentials = await this.users.findCredentials(key);
-    const subject = credentials ? `user ${credentials.id}` : `name ${key}`;
+    // Guesses count against one password, so a reset lets a locked-out user in at once.
+    const subject = credentials ? `password ${credentials.passwordHash}` : `name ${key}`;
     const right = await this.guessLimit.judge(subject, address, () =>
       this.hasher.matches(password, credentials?.active ? credentials.passwordHash : null),
     );

@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { LIMITS } from '@lanetend/rules';
+import { expect, test } from 'vitest';
+
+import { openOffice, outcomeOf, runLanetend, signInAs } from '../support/index.js';
+import { dataFolderForThisFile, serverForThisTest } from './data-folder.js';
+
+const LONGER_THAN_A_SOCKET_PATH = '很长的文件夹名称'.repeat(8);
+const env = {
+  LANETEND_DATA_DIR: path.join(await dataFolderForThisFile(), LONGER_THAN_A_SOCKET_PATH),
+};
+
+const reset = (account, settings = env) => runLanetend(['reset-password', account], settings).ended;
+
+async function newPasswordOf(account) {
+  const { code, output } = await reset(account);
+  expect(code, output).toBe(0);
+  return /: (\S+)\n$/.exec(output)[1];
+}
+
+test('it lets a locked-out admin in while the server runs', async () => {
+  const server = await serverForThisTest(env);
+  const { admin, addPerson } = await openOffice(server, { admin: { phone: '13800138000' } });
+  for (let guess = 0; guess < LIMITS.wrongGuesses; guess += 1) {
+    await outcomeOf(signInAs({ ...admin, password: 'forgotten' }));
+  }
+  expect(await outcomeOf(signInAs(admin))).toBe('too_many');
+
+  const leaver = await addPerson('field');
+  await admin.patch(`/admin/users/${leaver.id}`, { active: false });
+  expect(await reset(leaver.account)).toEqual({
+    code: 1,
+    output: expect.stringContaining('is deactivated'),
+  });
+  expect(await reset('nobody')).toEqual({
+    code: 1,
+    output: 'No account has the name or phone number "nobody".\n',
+  });
+
+  const password = await newPasswordOf('138 0013 8000');
+  expect(await outcomeOf(admin.get('/me'))).toBe('unauthenticated');
+  expect(await outcomeOf(signInAs(admin))).toBe('bad_credentials');
+  expect(await signInAs({ ...admin, password })).toMatchObject({ mustChangePassword: true });
+  expect(server.output()).not.toContain(password);
+});
+
+test('it opens the database itself after the server was killed', async () => {
+  const password = await newPasswordOf('founder');
+  const { url } = await serverForThisTest(env);
+  expect(await outcomeOf(signInAs({ url, account: 'founder', password }))).toBe('ok');
+});
+
+test('run on the wrong folder, it says so and makes nothing', async () => {
+  const LANETEND_DATA_DIR = `${env.LANETEND_DATA_DIR}2`;
+  expect(await reset('founder', { LANETEND_DATA_DIR })).toEqual({
+    code: 1,
+    output: expect.stringContaining('No Lanetend data'),
+  });
+  expect(existsSync(LANETEND_DATA_DIR)).toBe(false);
+});
