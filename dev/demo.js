@@ -17,4 +17,5 @@ console.table(
   ),
 );
 console.log(`Sign in as any of these accounts, with the password ${PASSWORD}. Nothing is kept.`);
+console.log(`Pay a steward's QR code, as a resident would, on ${demo.server.bank.url}`);
 console.log(`The demo is running at ${demo.server.url}`);

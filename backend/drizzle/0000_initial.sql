@@ -10,6 +10,7 @@ CREATE TYPE "public"."route_frequency" AS ENUM('daily', 'weekly');--> statement-
 CREATE TYPE "public"."order_payment_state" AS ENUM('none', 'unpaid', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."order_priority" AS ENUM('low', 'normal', 'urgent');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending', 'assigned', 'in_progress', 'completed', 'closed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."qr_payment_status" AS ENUM('pending', 'paid', 'failed', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."photo_owner_type" AS ENUM('order', 'inspectionResult');--> statement-breakpoint
 CREATE TABLE "installation" (
 	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
@@ -207,6 +208,28 @@ CREATE TABLE "orders" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "payments" (
+	"trade_no" text PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"attempt" integer NOT NULL,
+	"property_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"qr_content" text,
+	"status" "qr_payment_status" DEFAULT 'pending' NOT NULL,
+	"needs_review" boolean DEFAULT false NOT NULL,
+	"is_reversed" boolean DEFAULT false NOT NULL,
+	"bank_ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"close_at" timestamp (3) with time zone NOT NULL,
+	"is_closed" boolean DEFAULT false NOT NULL,
+	"checked_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
+	"vague_answers" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -281,6 +304,9 @@ ALTER TABLE "order_events" ADD CONSTRAINT "order_events_assignee_id_users_id_fk"
 ALTER TABLE "orders" ADD CONSTRAINT "orders_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -321,6 +347,9 @@ CREATE INDEX "orders_by_completion" ON "orders" USING btree ("property_id","comp
 CREATE UNIQUE INDEX "orders_by_revision" ON "orders" USING btree ("property_id","revision");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("property_id","revision") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress', 'completed');--> statement-breakpoint
 CREATE INDEX "orders_unfinished" ON "orders" USING btree ("property_id","due_at") WHERE "orders"."status" in ('pending', 'assigned', 'in_progress');--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_by_id" ON "payments" USING btree ("id","attempt");--> statement-breakpoint
+CREATE INDEX "payments_by_order" ON "payments" USING btree ("order_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_to_check" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "photos_unnamed" ON "photos" USING btree ("uploaded_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_by_client" ON "devices" USING btree ("push_client_id") WHERE "devices"."active";--> statement-breakpoint
 CREATE INDEX "devices_by_sign_in" ON "devices" USING btree ("sign_in_id");--> statement-breakpoint

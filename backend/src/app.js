@@ -4,6 +4,8 @@ import { NestFactory } from '@nestjs/core';
 
 import { AppModule } from './app.module.js';
 import { SignInGuard } from './modules/accounts/controllers/sign-in.guard.js';
+import { NOTIFY_PATH } from './modules/payments/bank/bank-gateway.js';
+import { readNotificationBody } from './modules/payments/controllers/notification-body.js';
 import {
   compressReplies,
   neverCache,
@@ -33,6 +35,7 @@ export async function createApp({ settings, database, logger, overrides }) {
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
   app.use(securityHeaders(), compressReplies());
+  app.use(NOTIFY_PATH, readNotificationBody());
   app.use('/api', logRequests(logger), neverCache, parseJson());
   app.use('/viewer', serveViewer());
   app.use(serveWebApp());

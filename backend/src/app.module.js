@@ -7,6 +7,7 @@ import { EquipmentModule } from './modules/equipment/equipment.module.js';
 import { FilesModule } from './modules/files/files.module.js';
 import { InspectionRoundsModule } from './modules/inspections/inspections.module.js';
 import { OrdersModule } from './modules/orders/orders.module.js';
+import { PaymentsModule } from './modules/payments/payments.module.js';
 import { PhotosModule } from './modules/photos/photos.module.js';
 import { PushModule } from './modules/push/push.module.js';
 import { ReportsModule } from './modules/reports/reports.module.js';
@@ -21,6 +22,7 @@ const DOMAINS = [
   FilesModule,
   InspectionRoundsModule,
   OrdersModule,
+  PaymentsModule,
   PhotosModule,
   PushModule,
   ReportsModule,

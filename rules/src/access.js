@@ -7,6 +7,7 @@ export const DUTIES = {
   enterContracts: ['admin', 'manager'],
   uploadFiles: ['admin', 'manager'],
   charge: ['steward'],
+  viewPayments: ['steward', 'manager'],
 };
 
 export const hasRole = (user, ...roles) => roles.some((role) => user.roles.includes(role));

@@ -22,6 +22,7 @@ export * from './schemas/equipment.js';
 export * as field from './schemas/fields.js';
 export * from './schemas/inspections.js';
 export * from './schemas/orders.js';
+export * from './schemas/payments.js';
 export * from './schemas/reports.js';
 export * from './text.js';
 export * from './time.js';

@@ -26,6 +26,7 @@ export const LIMITS = {
   page: 50,
   pageMax: 200,
   jsonBytes: 256 * KB,
+  bankMessageBytes: 64 * KB,
   photoBytes: 10 * MB,
   photoPixels: 64_000_000,
   photoLongSide: 1600,
@@ -48,4 +49,6 @@ export const PERIODS = {
   heartbeat: 20 * SECOND,
   paymentCode: 5 * MINUTE,
   paymentPoll: 3 * SECOND,
+  betweenBankQueries: 2 * SECOND,
+  bankCall: 8 * SECOND,
 };

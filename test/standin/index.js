@@ -10,9 +10,11 @@ import { PasswordHasher } from '#backend/shared/password-hasher.js';
 import { Clock } from '#backend/shared/time/clock.js';
 import { TimedJobs } from '#backend/shared/time/timed-jobs.js';
 
+import { startBank } from '../../dev/bank/index.js';
 import { controlRoutes } from './control-routes.js';
 import { MovableClock } from './movable-clock.js';
 import { OrderRefuser } from './order-refuser.js';
+import { paymentControls } from './payment-controls.js';
 import { openThrowawayDatabase } from './throwaway-database.js';
 
 class QuickHasher extends PasswordHasher {
@@ -26,10 +28,18 @@ const errorsOnly = () => createLogger(process.stderr).child({}, { level: 'error'
  * - `env`: settings, as in the environment.
  * - `overrides`: Nest providers that replace shared ones.
  * - `controls`: more functions to offer as methods and as control routes.
+ * - `hasBank`: whether it is set up for the bank stand-in, which is its `bank`.
  */
-export async function startStandIn({ env, overrides = [], controls, logger = errorsOnly() } = {}) {
+export async function startStandIn({
+  env,
+  overrides = [],
+  controls,
+  hasBank = true,
+  logger = errorsOnly(),
+} = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'lanetend-standin-'));
-  const settings = readSettings({ PORT: '0', ...env, LANETEND_DATA_DIR: dataDir });
+  const bank = hasBank ? await startBank() : null;
+  const settings = readSettings({ PORT: '0', ...env, ...bank?.env, LANETEND_DATA_DIR: dataDir });
   const { database, discard } = await openThrowawayDatabase();
   const clock = new MovableClock(settings);
   const refuser = new OrderRefuser();
@@ -49,6 +59,7 @@ export async function startStandIn({ env, overrides = [], controls, logger = err
     runJobs: (...names) => app.get(TimedJobs).runNow(...names),
     refuseOrder: (fields) => refuser.refuse(fields),
     stopRefusing: () => refuser.stop(),
+    ...paymentControls(bank, database),
     ...controls,
   };
   app.useGlobalInterceptors(refuser);
@@ -59,12 +70,14 @@ export async function startStandIn({ env, overrides = [], controls, logger = err
     url: await app.getUrl(),
     setupCode: await app.get(SetupService).unusedCode(),
     app,
+    bank,
     clock,
     database,
     dataDir,
     ...allControls,
     async stop() {
       await stopApp(app, 50);
+      await bank?.stop();
       await discard?.();
       await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
     },

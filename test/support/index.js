@@ -5,6 +5,7 @@ export * from './equipment.js';
 export * from './inspections.js';
 export * from './office.js';
 export * from './orders.js';
+export * from './payments.js';
 export * from './photos.js';
 export * from './push.js';
 export * from './server-process.js';
