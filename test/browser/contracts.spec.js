@@ -69,11 +69,37 @@ test('the approver reads the attachment, and approves after seeing the property�
   await button(page, t('contracts.approve.label')).click();
   const confirmation = page.getByTestId('decision');
   await expect(confirmation.getByText(property.name)).toBeInViewport({ ratio: 1 });
-  await expect(confirmation).toContainText(/¥186,000\.00.*2027年3月1日 至 2028年2月29日/);
+  await expect(confirmation).toContainText(/¥186,000\.00.*2027年3月1日 起\s2028年2月29日 止/);
   expect((await stored()).status).toBe('pending');
 
   await button(page, t('contracts.approve.confirm')).click();
   await expect(statusOf(page)).toHaveText(t('contracts.status.approved'));
+});
+
+test('To-do lists a contract for its approver, also with no signal, until it is decided', async ({
+  page,
+  context,
+  office,
+  t,
+}) => {
+  const { manager } = await pendingContract(office);
+  await pendingContract(office, { title: '别人审批的合同' });
+  await signIn(page, manager);
+  await expect(rowsOf(page)).toHaveText([/电梯维保合同/]);
+
+  await context.setOffline(true);
+  await rowsOf(page).click();
+  await expect(shown(page, t('common.offlineLine'))).toBeVisible();
+  await button(page, t('common.back')).click();
+  await expect(page.getByTestId('todo-count-contracts')).toContainText('1');
+
+  await context.setOffline(false);
+  await rowsOf(page).click();
+  await button(page, t('contracts.approve.label')).click();
+  await button(page, t('contracts.approve.confirm')).click();
+  await expect(statusOf(page)).toHaveText(t('contracts.status.approved'));
+  await page.goBack();
+  await expect(shown(page, '暂无待办')).toBeVisible();
 });
 
 test('deciding needs a connection, and says so', async ({ page, context, office, t }) => {

@@ -1,6 +1,13 @@
 import { DAY } from '@lanetend/rules';
 
-import { addRoute, addTask, findingOrderBody, runTask, tasksOf } from '../support/index.js';
+import {
+  addRoute,
+  addTask,
+  findingOrderBody,
+  recordResult,
+  runTask,
+  tasksOf,
+} from '../support/index.js';
 import { button, expect, expectAccessible, shown, signIn, test } from './support/index.js';
 import { radio, shownPart } from './support/orders.js';
 
@@ -26,6 +33,17 @@ test.describe('on a phone in another time zone', () => {
     ]);
     await expectAccessible(page);
   });
+});
+
+test('To-do lists a task until it is finished', async ({ page, office, people, t }) => {
+  const task = await addTask(office.admin, people.field, { items: ['水泵'] });
+  await recordResult(people.field, task, 0);
+  await signIn(page, people.field);
+  await expect(page.getByTestId('todo-count-inspections')).toContainText('1');
+
+  await shownPart(page, 'task-row').click();
+  await button(page, t('inspections.run.finish')).click();
+  await expect(shown(page, '暂无待办')).toBeVisible();
 });
 
 test('the tab follows the chosen property, and says what waits in others', async ({

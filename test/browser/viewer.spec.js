@@ -34,24 +34,37 @@ const lockedPdf = () =>
     context.trailerInfo.Encrypt = context.register(context.obj(lock));
   });
 
-test('Chinese text in a font that the PDF does not embed is drawn, and can be read out', async ({
-  page,
-  office,
-  t,
-}) => {
-  await besideFile(page, office, await makePdf([['一一一一'], ['警示标牌']]));
-  await openFile(page, TITLE);
+/** Chromium embeds the glyphs that it prints. */
+async function printedPdf(pages, printer) {
+  await printer.setContent(
+    pages.map(([line]) => `<h1 style="break-before: page">${line}</h1>`).join(''),
+  );
+  return printer.pdf();
+}
 
-  const pages = viewerOf(page).locator('canvas');
-  await expect(pages).toHaveText(['一一一一', '警示标牌']);
-  await expect(shown(page, TITLE)).toBeVisible();
-  await expect(shown(page, t('documents.position', { page: 1, pageCount: 2 }))).toBeVisible();
+for (const [font, make] of [
+  ['embeds', printedPdf],
+  ['only names', makePdf],
+]) {
+  test(`Chinese text in a font that the PDF ${font} is drawn, and can be read out`, async ({
+    page,
+    office,
+    t,
+  }) => {
+    await besideFile(page, office, await make([['一一一一'], ['警示标牌']], page));
+    await openFile(page, TITLE);
 
-  // Blanks, or boxes in place of the characters, would ink both pages alike.
-  const singleStrokes = await darkPixelsOf(pages.first());
-  expect(singleStrokes).toBeGreaterThan(0);
-  expect(await darkPixelsOf(pages.last())).toBeGreaterThan(2 * singleStrokes);
-});
+    const pages = viewerOf(page).locator('canvas');
+    await expect(pages).toHaveText(['一一一一', '警示标牌']);
+    await expect(shown(page, TITLE)).toBeVisible();
+    await expect(shown(page, t('documents.position', { page: 1, pageCount: 2 }))).toBeVisible();
+
+    // Blanks, or boxes in place of the characters, would ink both pages alike.
+    const singleStrokes = await darkPixelsOf(pages.first());
+    expect(singleStrokes).toBeGreaterThan(0);
+    expect(await darkPixelsOf(pages.last())).toBeGreaterThan(2 * singleStrokes);
+  });
+}
 
 test('pdf.js comes only with the first PDF, from our own server, and no address holds the sign-in', async ({
   page,

@@ -11,17 +11,17 @@ import { useWork } from './workStore';
 
 const NONE = [];
 
-/** The pending contracts that are the user's to decide, in every property. None while offline. */
+/** The pending contracts that are the user's to decide, in every property, as last read. */
 export function useTodoContracts() {
   const user = useUser();
-  const enabled =
-    useOnline() && Boolean(user && !user.mustChangePassword && canApproveContracts(user));
+  const online = useOnline();
+  const approves = Boolean(user && !user.mustChangePassword && canApproveContracts(user));
   const { data } = useRequest(
     fetchAwaitedContracts,
     { approverId: user?.id },
-    { enabled, staleTime: Infinity },
+    { enabled: online && approves, staleTime: Infinity },
   );
-  return (enabled && data) || NONE;
+  return (approves && data) || NONE;
 }
 
 /** Who may be named a contract's approver. */

@@ -1,11 +1,17 @@
 import { button } from './pages.js';
 
-/** Picks files with the button `label`. `files` holds the bytes of each by its name. */
-export async function pickFiles(page, label, files) {
+/** Presses the button `label`, and returns the file chooser that it opens. */
+export async function openChooser(page, label) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, label).click(),
   ]);
+  return chooser;
+}
+
+/** `files` holds the bytes of each by its name. */
+export async function pickFiles(page, label, files) {
+  const chooser = await openChooser(page, label);
   await chooser.setFiles(
     Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/pdf' })),
   );

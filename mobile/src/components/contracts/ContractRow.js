@@ -12,7 +12,7 @@ import { periodOf } from './periodOf';
 
 /** A contract in a list. A tap opens it. */
 function ContractRow({ contract }) {
-  const i18n = useI18n();
+  const { t, formatDay } = useI18n();
   const navigation = useNavigation();
   const isElsewhere = useChosenPropertyId() !== contract.propertyId;
   const isMine = useUser()?.id === contract.approverId;
@@ -26,10 +26,12 @@ function ContractRow({ contract }) {
       <Column gap="xs">
         {isElsewhere && <PropertyLine id={contract.propertyId} />}
         <FactLine icon="handshake-outline">{contract.counterparty}</FactLine>
-        <FactLine icon="calendar-range-outline">{periodOf(contract, i18n)}</FactLine>
+        <FactLine icon="calendar-range-outline">
+          {t('contracts.fromTo', periodOf(contract, formatDay))}
+        </FactLine>
         {!isMine && (
           <FactLine icon="account-outline">
-            {i18n.t('contracts.approverIs', { name: contract.approverName })}
+            {t('contracts.approverIs', { name: contract.approverName })}
           </FactLine>
         )}
       </Column>

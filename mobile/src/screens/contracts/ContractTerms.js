@@ -7,8 +7,7 @@ import { usePropertyLabel } from '../../stores/propertyStore';
 
 /** What is being agreed, and between whom. The first party is the property, in full. */
 export default function ContractTerms({ contract }) {
-  const i18n = useI18n();
-  const { t } = i18n;
+  const { t, formatDay } = useI18n();
   const propertyName = usePropertyLabel(contract.propertyId);
 
   return (
@@ -16,7 +15,10 @@ export default function ContractTerms({ contract }) {
       <ValueRow label={t('contracts.firstParty')} value={propertyName} />
       <ValueRow label={t('contracts.counterparty')} value={contract.counterparty} />
       <ValueRow label={t('contracts.amount')} value={formatYuan(contract.amountCents)} />
-      <ValueRow label={t('contracts.period')} value={periodOf(contract, i18n)} />
+      <ValueRow
+        label={t('contracts.period')}
+        value={t('contracts.fromToInLines', periodOf(contract, formatDay))}
+      />
     </Column>
   );
 }

@@ -11,7 +11,12 @@ export default function DocumentScreen({ navigation, route }) {
 
   const header = (
     <ScreenHeader title={t('documents.title')} onBack={navigation.goBack}>
-      {title ? <Text color="textQuiet">{title}</Text> : null}
+      {/* The list that led here has the whole name, and the file itself needs the room. */}
+      {title ? (
+        <Text color="textQuiet" numberOfLines={2}>
+          {title}
+        </Text>
+      ) : null}
     </ScreenHeader>
   );
 
