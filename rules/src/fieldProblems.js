@@ -37,6 +37,10 @@ export const FIELD_PROBLEMS = {
   ),
   not_on_route: entry('This item is not on the task’s route.', '该巡检项不在这条巡检路线上。'),
   items_required: entry('Add at least one item.', '请至少添加一个巡检项。'),
+  manager_lowers: entry(
+    'Once the work is done, only a manager can lower or remove the charge.',
+    '完工后，只有项目经理能降价或免单。',
+  ),
   amount_format: entry('Enter an amount such as 50 or 128.50.', '请输入金额，如 50 或 128.50。'),
   amount_comma: entry('Use a point for decimals, as in 12.50.', '小数请用小数点，如 12.50。'),
   amount_decimals: entry('Use at most two decimal places.', '最多两位小数。'),

@@ -1,5 +1,6 @@
 import { ORDER_ACTIONS, Refusal } from '@lanetend/rules';
 
+import { rememberPlace } from './placeStore';
 import { queryClient } from './requests';
 import { currentWorkspace } from './sessionStore';
 import { sendAtOnce } from './submitStore';
@@ -12,6 +13,7 @@ export async function raiseOrder({ assigneeId, ...values }) {
   const { orders, view } = currentWorkspace();
   const items = [await orders.raise(values)];
   const order = view.order(items[0].id);
+  rememberPlace(order);
   try {
     if (assigneeId && order.assigneeId !== assigneeId) {
       items.push(await orders.act(order, { action: 'dispatch', assigneeId }));

@@ -166,7 +166,9 @@ export const ORDER_ACTIONS = {
     verify: ({ order, input, actor }) => {
       if (order.status !== 'completed') return;
       const lowered = (newCharge({ order, input }).amountCents ?? 0) < (order.amountCents ?? 0);
-      if (lowered && !hasRole(actor, 'manager')) throw new Refusal('forbidden');
+      if (lowered && !hasRole(actor, 'manager')) {
+        throw Refusal.ofField('changes.amountCents', 'manager_lowers', 'forbidden');
+      }
       if (!input.note) throw Refusal.ofField('note', 'required');
     },
     revise: newCharge,

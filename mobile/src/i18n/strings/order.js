@@ -1,4 +1,4 @@
-import forms from './orderForms';
+import { actionWords } from './orderActions';
 
 export default {
   zh: {
@@ -7,7 +7,8 @@ export default {
     moreSteps: '更多操作',
     phrases: '常用语',
     phraseSeparator: '；',
-    form: forms.zh,
+    form: actionWords('zh', 'form'),
+    did: actionWords('zh', 'did'),
     notFound: { title: '找不到这张工单', message: '工单不存在，或不在你负责的项目内。' },
     closedForm: {
       sent: '这条记录已不能直接修改',
@@ -62,26 +63,6 @@ export default {
         lost_role: '%{name}已不再是一线员工。',
       },
     },
-    did: {
-      create: '新建工单',
-      dispatch: '派单给%{name}',
-      reassign: '改派给%{name}',
-      accept: '接单',
-      start: '到场处理',
-      hold: '挂起',
-      resume: '继续处理',
-      hand_back: '退回调度',
-      release: '退回工单池',
-      complete: '完工',
-      payment: '扫码收款 %{amount}',
-      record_payment: '登记线下收款',
-      close: '关单',
-      cancel: '取消工单',
-      edit: '修改工单',
-      reprice: '改价',
-      remind: '催单',
-      comment: '备注',
-    },
   },
   en: {
     title: 'Order',
@@ -89,7 +70,8 @@ export default {
     moreSteps: 'More actions',
     phrases: 'Common phrases',
     phraseSeparator: '; ',
-    form: forms.en,
+    form: actionWords('en', 'form'),
+    did: actionWords('en', 'did'),
     notFound: {
       title: 'This order cannot be found',
       message: 'It does not exist, or is outside your properties.',
@@ -156,26 +138,6 @@ export default {
         left_property: '%{name} no longer works at this property.',
         lost_role: '%{name} is no longer field staff.',
       },
-    },
-    did: {
-      create: 'Raised',
-      dispatch: 'Dispatched to %{name}',
-      reassign: 'Reassigned to %{name}',
-      accept: 'Accepted',
-      start: 'Started on site',
-      hold: 'Put on hold',
-      resume: 'Resumed',
-      hand_back: 'Handed back',
-      release: 'Returned to the pool',
-      complete: 'Completed',
-      payment: '%{amount} paid by QR code',
-      record_payment: 'Outside payment recorded',
-      close: 'Closed',
-      cancel: 'Cancelled',
-      edit: 'Edited',
-      reprice: 'Amount changed',
-      remind: 'Reminder',
-      comment: 'Comment',
     },
   },
 };

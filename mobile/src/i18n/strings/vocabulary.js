@@ -1,5 +1,7 @@
 import { ORDER_WORDS } from '@lanetend/rules';
 
+import { actionWords } from './orderActions';
+
 export default {
   zh: {
     ...ORDER_WORDS.zh,
@@ -17,28 +19,7 @@ export default {
       equipment: '设备维修',
       quality: '品质',
     },
-    action: {
-      create: '新建工单',
-      dispatch: '派单',
-      reassign: '改派',
-      accept: '接单',
-      start: '到场处理',
-      hold: '挂起',
-      resume: '继续处理',
-      hand_back: '退回调度',
-      complete: '完工',
-      charge: '收款',
-      record_payment: '登记线下收款',
-      close: '关单',
-      cancel: '取消工单',
-      edit: '修改工单',
-      reprice: '改价',
-      remind: '催单',
-      comment: '备注',
-      rework: '返工',
-      release: '退回工单池',
-      payment: '扫码收款',
-    },
+    action: actionWords('zh', 'name'),
     syncState: { local: '未提交', synced: '已提交', error: '提交失败' },
     role: {
       dispatcher: '调度员',
@@ -73,28 +54,7 @@ export default {
       equipment: 'Equipment',
       quality: 'Quality',
     },
-    action: {
-      create: 'New order',
-      dispatch: 'Dispatch',
-      reassign: 'Reassign',
-      accept: 'Accept',
-      start: 'Start',
-      hold: 'Hold',
-      resume: 'Resume',
-      hand_back: 'Hand back',
-      complete: 'Complete',
-      charge: 'Charge',
-      record_payment: 'Record outside payment',
-      close: 'Close order',
-      cancel: 'Cancel order',
-      edit: 'Edit',
-      reprice: 'Change amount',
-      remind: 'Remind',
-      comment: 'Comment',
-      rework: 'Rework',
-      release: 'Return to the pool',
-      payment: 'QR payment',
-    },
+    action: actionWords('en', 'name'),
     syncState: { local: 'Local', synced: 'Synced', error: 'Error' },
     role: {
       dispatcher: 'Dispatcher',

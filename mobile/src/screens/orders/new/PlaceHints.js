@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, Row } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { useUser } from '../../../stores/sessionStore';
+import { useReportedPlaces } from '../../../stores/placeStore';
 import { useWork } from '../../../stores/workStore';
 import OrdersHere from './OrdersHere';
 import { openOrdersAt, placesOf, suggestLocations } from './places';
@@ -12,17 +12,16 @@ import { openOrdersAt, placesOf, suggestLocations } from './places';
 /** Under the location: recent ones to tap, and the orders already open at the one entered. */
 export default function PlaceHints({ exceptId }) {
   const { t } = useI18n();
-  const { id: userId } = useUser();
   const { setValue } = useFormContext();
   const [propertyId, typed] = useWatch({ name: ['propertyId', 'location'] });
   const orders = useWork((work) => work.orders);
+  const reported = useReportedPlaces();
 
   const places = useMemo(() => {
-    const others = orders.filter(
-      (order) => order.propertyId === propertyId && order.id !== exceptId,
-    );
-    return placesOf(others, userId);
-  }, [exceptId, orders, propertyId, userId]);
+    const isHere = (record) => record.propertyId === propertyId;
+    const others = orders.filter((order) => isHere(order) && order.id !== exceptId);
+    return placesOf(reported.filter(isHere), others);
+  }, [exceptId, orders, propertyId, reported]);
   const suggestions = suggestLocations(places, typed);
 
   return (

@@ -6,19 +6,20 @@ const SUGGESTIONS = 4;
 const placeKey = (location) => foldText(location).replace(/\s/g, '');
 
 /**
- * The places of these orders, by key, each as `{ location, orders }` with its open orders. Those
- * that the user reported come first, and the latest before the earlier.
+ * The places that the user has `reported`, then those of the `orders` from the latest back. They
+ * come by key, each as `{ location, orders }` with its open orders.
  */
-export function placesOf(orders, userId) {
-  const isOwn = (order) => Number(order.creatorId === userId);
-  const byRecency = (a, b) => isOwn(b) - isOwn(a) || (a.createdAt < b.createdAt ? 1 : -1);
-
+export function placesOf(reported, orders) {
   const places = new Map();
-  for (const order of [...orders].sort(byRecency)) {
-    const key = placeKey(order.location);
-    if (!places.has(key)) places.set(key, { location: order.location, orders: [] });
-    if (isOpen(order)) places.get(key).orders.push(order);
+  function placeOf({ location }) {
+    const key = placeKey(location);
+    if (!places.has(key)) places.set(key, { location, orders: [] });
+    return places.get(key);
   }
+
+  reported.forEach(placeOf);
+  const latestFirst = orders.filter(isOpen).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+  for (const order of latestFirst) placeOf(order).orders.push(order);
   return places;
 }
 
