@@ -93,16 +93,29 @@ test('with no property named, the report covers all of the reader’s', async ()
   expect((await reader.get('/orders/report', { from: day, to: day })).raised).toBe(2);
 });
 
-test.each([1, 0])('thousands of orders %i ms apart are each counted once', async (every) => {
-  const order = await work(ann, HOUR, [1, 2, 3], { amountCents: 9_999_999 });
-  await copyOrder(server, order, { count: 5999, every });
-  expect(await reportOf({ from: '1970-01-01', to: '9999-12-31' })).toMatchObject({
-    raised: 6000,
-    completed: 6000,
-    chargedCents: 6000 * 9_999_999,
-    medianToComplete: 3 * MINUTE,
-  });
-});
+test.each([
+  [1, 1],
+  [0, 1],
+  [0, 2],
+  [1, 7],
+])(
+  'thousands of orders, %i ms apart in %i properties, are each counted once',
+  async (every, properties) => {
+    const propertyIds = [propertyId];
+    while (propertyIds.length < properties) propertyIds.push((await office.addProperty()).id);
+    const reader = await office.addPerson('quality', { propertyIds });
+    const order = await work(ann, HOUR, [1, 2, 3], { amountCents: 9_999_999 });
+    await copyOrder(server, order, { count: 5999, every, propertyIds });
+    expect(
+      await reader.get('/orders/report', { from: '1970-01-01', to: '9999-12-31' }),
+    ).toMatchObject({
+      raised: 6000,
+      completed: 6000,
+      chargedCents: 6000 * 9_999_999,
+      medianToComplete: 3 * MINUTE,
+    });
+  },
+);
 
 test.each([
   ['dispatcher', 'ok'],

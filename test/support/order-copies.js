@@ -1,31 +1,52 @@
+const TIMESTAMP = 1184;
+
+/** Copy number `n` is of one of the orders $1, and goes to one of the properties $2. */
+const COPIES = `(select n, n * $4::interval as age, ($2::uuid[])[1 + n % cardinality($2::uuid[])] as home,
+    ($1::uuid[])[1 + n / cardinality($2::uuid[]) % cardinality($1::uuid[])] as model
+  from generate_series($3::int, 1, -1) as n) as copy`;
+
+const idOfCopy = (column) => `uuid_in(overlay(overlay(md5(${column}::text || n) placing '4' from 13)
+  placing '8' from 17)::cstring)`;
+
+async function copyRows(driver, table, modelColumn, changes, parameters) {
+  const { fields } = await driver.query(`select * from ${table} limit 0`);
+  const values = fields.map(
+    ({ name, dataTypeID }) => changes[name] ?? (dataTypeID === TIMESTAMP ? `${name} - age` : name),
+  );
+  // With `offset 0` the rows are written copy by copy, oldest first, as real work would be.
+  await driver.query(
+    `insert into ${table} select ${values} from ${COPIES},
+      lateral (select * from ${table} where ${modelColumn} = model offset 0) as original`,
+    parameters,
+  );
+  await driver.query(`analyze ${table}`);
+}
+
 /**
- * Copies an order `count` times straight into a stand-in's database, each `every` milliseconds
- * earlier than the last, with texts of its own and no events.
+ * Writes `count` copies of an order, or of several in turn, straight into a server's database. Each
+ * is `every` milliseconds earlier than the last and has texts of its own. `propertyIds` get the
+ * copies in turn. They have timelines only `withEvents`.
  */
-export async function copyOrder({ database }, order, { count, every }) {
-  const moments = [
-    'due',
-    'created',
-    'received',
-    'first_dispatched',
-    'dispatched',
-    'accepted',
-    'completed',
-  ];
-  const values = {
-    id: 'gen_random_uuid()',
-    revision: '-n',
+export async function copyOrder({ database: { driver } }, models, options) {
+  const orders = [models].flat();
+  const { count, every, propertyIds = [orders[0].propertyId], withEvents } = options;
+  const parameters = [orders.map(({ id }) => id), propertyIds, count, `${every} ms`];
+
+  const ownValues = {
+    id: idOfCopy('id'),
+    property_id: 'home',
+    revision: '(select max(revision) from properties) + $3 + 1 - n',
     number: "number || '-' || n",
     description: 'description || n',
     result: 'result || n',
-    ...Object.fromEntries(moments.map((name) => [`${name}_at`, `${name}_at - n * $3::interval`])),
   };
-  const { driver } = database;
-  const { fields } = await driver.query('select * from orders limit 0');
-  await driver.query(
-    `insert into orders select ${fields.map(({ name }) => values[name] ?? name)}
-      from orders, generate_series($2::int, 1, -1) as n where id = $1`,
-    [order.id, count, `${every} ms`],
-  );
-  await driver.query('analyze orders');
+  await copyRows(driver, 'orders', 'id', ownValues, parameters);
+  if (withEvents) {
+    const ownIds = { id: idOfCopy('id'), order_id: idOfCopy('order_id') };
+    await copyRows(driver, 'order_events', 'order_id', ownIds, parameters);
+  }
+  await driver.query(`update properties set
+    revision = coalesce((select max(revision) from orders where property_id = properties.id), 0),
+    open_count = (select count(*) from orders
+      where property_id = properties.id and status not in ('closed', 'cancelled'))`);
 }

@@ -71,8 +71,9 @@ export function listenForPush({ caller, device, scope }) {
     onConnected: refreshWork,
     onChanged: hearChange,
   });
-  const registerIfAllowed = ({ user }) =>
-    user?.mustChangePassword === false && push.register(user.id);
+  function registerIfAllowed({ user }) {
+    if (user && !user.mustChangePassword) push.register(user.id);
+  }
   const stoppers = [toastMessages(push), useSession.subscribe(registerIfAllowed)];
   registerIfAllowed(useSession.getState());
 

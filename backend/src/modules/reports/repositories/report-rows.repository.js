@@ -11,8 +11,8 @@ import { orders } from '../../orders/schemas/orders.schema.js';
 
 const BATCH = 2000;
 
-const { id, type, assigneeId, status, dueAt, createdAt, completedAt } = orders;
-const COMMON = { id, type, assigneeId, dueAt, createdAt };
+const { id, propertyId, type, assigneeId, status, dueAt, createdAt, completedAt } = orders;
+const COMMON = { id, propertyId, type, assigneeId, dueAt, createdAt };
 
 /** Reads a range in short queries, since a long one would stop the embedded database for everyone. */
 @Injectable()
@@ -40,20 +40,28 @@ export class ReportRowsRepository extends Repository {
 
   async *#batches({ propertyIds }, { start, end }, timeName, columns) {
     const time = orders[timeName];
-    for (const propertyId of propertyIds) {
-      let last;
-      do {
-        const after =
-          last &&
-          and(gte(time, last[timeName]), sql`(${time}, ${id}) > ${[last[timeName], last.id]}`);
-        const rows = await this.select(scopeOf(propertyId), orders, columns)
-          .where(and(between(time, start, end), after))
-          .orderBy(time, id)
-          .limit(BATCH);
+    const after = (row) =>
+      and(gte(time, row[timeName]), sql`(${time}, ${id}) > ${[row[timeName], row.id]}`);
+    const read = async (scope, condition) => {
+      await letRequestsRun();
+      return this.select(scope, orders, columns)
+        .where(and(between(time, start, end), condition))
+        .orderBy(propertyId, time, id)
+        .limit(BATCH);
+    };
+
+    // A batch spans properties. The one that it stops in is finished alone, where an index can skip ahead.
+    let unread = propertyIds;
+    while (unread.length > 0) {
+      let rows = await read({ propertyIds: unread });
+      yield rows;
+      if (rows.length < BATCH) return;
+      const stoppedIn = rows.at(-1).propertyId;
+      while (rows.length === BATCH) {
+        rows = await read(scopeOf(stoppedIn), after(rows.at(-1)));
         yield rows;
-        last = rows[BATCH - 1];
-        await letRequestsRun();
-      } while (last);
+      }
+      unread = unread.filter((each) => each > stoppedIn);
     }
   }
 }
