@@ -48,3 +48,23 @@ test('the server records a payment as an event with no actor', async () => {
   expect(paid.events.at(-1)).toMatchObject({ action: 'payment', actorId: null, payment });
   expect(await outcomeOf(act(admin, paid, 'close'))).toBe('ok');
 });
+
+test('statements that fail among many others leave each its own answer', async () => {
+  const { orm } = server.database;
+  const prepared = orm
+    .select({ share: sql`60 / ${sql.placeholder('parts')}::int` })
+    .from(sql`(select) as one`)
+    .prepare('divide');
+  const divide = (parts) => prepared.execute({ parts }).then(([{ share }]) => share);
+  const divisors = Array.from({ length: 300 }, (_, index) => index % 5);
+
+  const outcomes = await Promise.allSettled(
+    divisors.map((parts, index) =>
+      index % 2 ? divide(parts) : server.database.transaction(() => divide(parts)),
+    ),
+  );
+
+  expect(outcomes.map(({ value, reason }) => value ?? reason.cause.code)).toEqual(
+    divisors.map((parts) => (parts ? 60 / parts : '22012')),
+  );
+});

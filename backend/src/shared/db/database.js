@@ -1,8 +1,13 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+
 import { packagePath } from '../config/package.js';
 
 export const MIGRATIONS = { migrationsFolder: packagePath('backend/drizzle') };
+
+export const migrateThrough = (client) => migrate(drizzle({ client }), MIGRATIONS);
 
 /** The open database. `driver` is the embedded one or the one for PostgreSQL. */
 export class Database {
@@ -13,7 +18,7 @@ export class Database {
     // The connection is chosen as each statement runs, so even a statement prepared at start-up
     // joins its caller's transaction. On the embedded database, leaving it would hang the server.
     const client = { query: (...request) => (this.#connection ?? driver).query(...request) };
-    this.orm = driver.drizzle({ client, casing: 'snake_case' });
+    this.orm = drizzle({ client, casing: 'snake_case' });
     this.orm.transaction = () => {
       throw new Error('Use Database.transaction, which every repository follows.');
     };

@@ -18,15 +18,19 @@ export const publishing = (topic, payload) =>
 export class Notices {
   #handlers = new EventEmitter();
   #stopListening;
+  #notify;
 
   constructor(database) {
     this.database = database;
+    this.#notify = database.orm
+      .select({})
+      .from(sql`pg_notify(${CHANNEL}, ${sql.placeholder('text')})`)
+      .prepare('notices_publish');
   }
 
   /** Sent when the caller's transaction commits. PostgreSQL takes under 8,000 bytes. */
   async publish(topic, payload) {
-    const text = JSON.stringify([topic, payload]);
-    await this.database.orm.execute(sql`select pg_notify(${CHANNEL}, ${text})`);
+    await this.#notify.execute({ text: JSON.stringify([topic, payload]) });
   }
 
   subscribe(topic, handler) {

@@ -1,6 +1,11 @@
 import { SECOND } from '@lanetend/rules';
 import pg from 'pg';
 
+export function listenOn(client, channel, onNotice) {
+  client.on('notification', ({ payload }) => onNotice(payload));
+  return client.query(`listen ${pg.escapeIdentifier(channel)}`);
+}
+
 /**
  * LISTENs on a connection of its own, and makes another whenever that is lost. `onGap` is called
  * at the loss and again once listening has resumed. Returns the function that stops it.
@@ -13,9 +18,9 @@ export async function keepListening(connection, channel, { onNotice, onGap }) {
   async function connect() {
     client = new pg.Client(connection);
     // An error is followed by `end`.
-    client.on('error', () => {}).on('notification', ({ payload }) => onNotice(payload));
+    client.on('error', () => {});
     await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    await listenOn(client, channel, onNotice);
     client.once('end', () => {
       onGap();
       reconnectSoon();

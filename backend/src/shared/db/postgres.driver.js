@@ -1,12 +1,11 @@
 import { Refusal, SECOND } from '@lanetend/rules';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { OperatorError } from '../config/operator-error.js';
 import { causeChain } from '../errors.js';
-import { MIGRATIONS } from './database.js';
+import { migrateThrough } from './database.js';
 import { keepListening } from './postgres-listener.js';
+import { runTransaction } from './transaction.js';
 
 // A reply promises that its commit is on disk, whatever the database's own default is.
 const SESSION_SETUP = "set synchronous_commit = on; set timezone = 'UTC'; set datestyle = 'ISO'";
@@ -29,17 +28,9 @@ const queryOn =
 
 async function inTransaction(pool, work) {
   const client = await pool.connect().catch(explain);
-  const query = queryOn(client);
   let broken = false;
   try {
-    await query('begin');
-    const result = await work({ query });
-    const { command } = await query('commit');
-    if (command !== 'COMMIT') throw new Error('A failed statement rolled the transaction back.');
-    return result;
-  } catch (error) {
-    await query('rollback').catch(() => (broken = true));
-    throw error;
+    return await runTransaction(queryOn(client), work, () => (broken = true));
   } finally {
     client.release(broken);
   }
@@ -50,14 +41,14 @@ async function migrateInTurn(pool) {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('lanetend migrations'))");
-    await migrate(drizzle({ client }), MIGRATIONS);
+    await migrateThrough(client);
   } finally {
     client.release(true);
   }
 }
 
 /** A driver on a PostgreSQL server. While that is away, queries are refused as `unavailable`. */
-export async function openPostgres(connectionString) {
+export async function openPostgres(connectionString, { migrate = true } = {}) {
   const connection = {
     connectionString,
     connectionTimeoutMillis: 10 * SECOND,
@@ -70,7 +61,7 @@ export async function openPostgres(connectionString) {
   }).on('error', ignore);
 
   try {
-    await migrateInTurn(pool);
+    await (migrate ? migrateInTurn(pool) : pool.query('select'));
   } catch (error) {
     await pool.end();
     const { message, code } = causeChain(error).at(-1);
@@ -79,7 +70,6 @@ export async function openPostgres(connectionString) {
 
   return {
     needsUpkeep: false,
-    drizzle,
     query: queryOn(pool),
     transaction: (work) => inTransaction(pool, work),
     listen: (channel, handlers) => keepListening(connection, channel, handlers),
