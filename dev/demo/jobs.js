@@ -17,7 +17,7 @@ const resident = (customerName, customerUnit, more) => ({
 /** Made-up work. `worker` is an account, and `at` a property's code where it is not the first. */
 // prettier-ignore
 export const JOBS = {
-  tap: job('customer', 'technician', '3栋1202 厨房', '水龙头关不严，一直滴水', '已更换阀芯，试水正常', resident('刘女士', '3-1202', { amountCents: 5000 })),
+  tap: job('customer', 'technician', '3栋1202 厨房', '水龙头关不严，一直漏水', '已更换阀芯，试水正常', resident('刘女士', '3-1202', { amountCents: 5000 })),
   drain: job('customer', 'technician', '6栋801 卫生间', '地漏返水，业主下午三点后在家', '已疏通，排水正常', resident('黄先生', '6-801', { amountCents: 8000 })),
   breaker: job('customer', 'electrician', '2栋1503', '家中频繁跳闸，有老人独自在家', '热水器插座受潮，已更换', resident('郑女士', '2-1503', { priority: 'urgent' })),
   heating: job('customer', 'technician', 'Tower 2, flat 1108', 'The bedroom radiator stays cold while the others are hot', 'Bled the radiator; it now heats evenly', resident('Ms Carter', '2-1108', { at: 'RG' })),

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createApp, stopApp } from '#backend/app.js';
 import { SetupService } from '#backend/modules/accounts/services/setup.service.js';
 import { readSettings } from '#backend/shared/config/settings.js';
+import { openDatabase } from '#backend/shared/db/open-database.js';
 import { createLogger } from '#backend/shared/logger.js';
 import { PasswordHasher } from '#backend/shared/password-hasher.js';
 import { Clock } from '#backend/shared/time/clock.js';
@@ -23,12 +24,30 @@ class QuickHasher extends PasswordHasher {
 
 const errorsOnly = () => createLogger(process.stderr).child({}, { level: 'error' });
 
+async function throwawayStorage(env) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'lanetend-standin-'));
+  const settings = readSettings({ ...env, LANETEND_DATA_DIR: dataDir });
+  const { database, discard } = await openThrowawayDatabase();
+  async function clear() {
+    await discard?.();
+    await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
+  }
+  return { settings, database, clear };
+}
+
+/** The folder and database that `env` names, which `lanetend serve` can then take over. */
+export async function lastingStorage(env) {
+  const settings = readSettings(env);
+  return { settings, database: await openDatabase(settings) };
+}
+
 /**
  * The real server on a throwaway database and folder. Timed jobs run only when asked.
  * - `env`: settings, as in the environment.
  * - `overrides`: Nest providers that replace shared ones.
  * - `controls`: more functions to offer as methods and as control routes.
  * - `hasBank`: whether it is set up for the bank stand-in, which is its `bank`.
+ * - `storage`: `lastingStorage`, to keep what it stores.
  */
 export async function startStandIn({
   env,
@@ -36,11 +55,10 @@ export async function startStandIn({
   controls,
   hasBank = true,
   logger = errorsOnly(),
+  storage = throwawayStorage,
 } = {}) {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'lanetend-standin-'));
   const bank = hasBank ? await startBank() : null;
-  const settings = readSettings({ PORT: '0', ...env, ...bank?.env, LANETEND_DATA_DIR: dataDir });
-  const { database, discard } = await openThrowawayDatabase();
+  const { settings, database, clear } = await storage({ PORT: '0', ...env, ...bank?.env });
   const clock = new MovableClock(settings);
   const refuser = new OrderRefuser();
 
@@ -73,13 +91,12 @@ export async function startStandIn({
     bank,
     clock,
     database,
-    dataDir,
+    dataDir: settings.dataDir,
     ...allControls,
     async stop() {
       await stopApp(app, 50);
       await bank?.stop();
-      await discard?.();
-      await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
+      await clear?.();
     },
   };
 }
