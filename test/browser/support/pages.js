@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const SCREENSHOTS = path.join(import.meta.dirname, '../../../reports/screenshots');
+export const SCREENSHOTS = path.join(import.meta.dirname, '../../../reports/screenshots');
 
 /** `scope` is a page or a part of one. */
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
