@@ -62,7 +62,11 @@ export class View {
 
   #orderOf(id) {
     const { replica, user } = this.#workspace;
-    return overlayOrder(replica.orders.get(id), this.#ownItems(id), user);
+    const stored = replica.orders.get(id);
+    const items = this.#ownItems(id);
+    if (items.length > 0) return overlayOrder(stored, items, user);
+    // In V8 a spread gives each copy a shape of its own, which slows every walk over the orders.
+    return stored && Object.assign({}, stored, { syncState: 'synced' });
   }
 
   /** A draft is all that the outbox holds of one order or one task. */

@@ -5,6 +5,7 @@ import {
   isOverdue,
   OPEN_STATUSES,
   orderSearchText,
+  toInstant,
 } from '@lanetend/rules';
 
 import { oncePerObject } from './oncePerObject';
@@ -32,7 +33,13 @@ export const countFilters = (view) =>
 
 export const searchTextOf = oncePerObject(orderSearchText);
 
-function testOf(view, now) {
+/** ISO times compare as text, which spares parsing those that are still ahead. */
+function overdueTest(now) {
+  const instant = toInstant(now);
+  return (order) => order.dueAt <= instant && isOverdue(order, now);
+}
+
+function testOf(view, isLate) {
   const { propertyId, types, priorities, assigneeId, overdue, onHold, raisedByMe, userId } = view;
   const search = foldText(view.search);
   return (order) =>
@@ -42,7 +49,7 @@ function testOf(view, now) {
     (!assigneeId || order.assigneeId === assigneeId) &&
     (!onHold || Boolean(order.holdReason)) &&
     (!raisedByMe || order.creatorId === userId) &&
-    (!overdue || isOverdue(order, now)) &&
+    (!overdue || isLate(order)) &&
     (!search || searchTextOf(order).includes(search));
 }
 
@@ -51,18 +58,20 @@ function testOf(view, now) {
  * each open status would show. An order that was ended on this phone stays until it is submitted.
  */
 export function filterPool(orders, view, now) {
-  const passes = testOf(view, now);
+  const isLate = overdueTest(now);
+  const passes = testOf(view, isLate);
   const counts = Object.fromEntries(['open', ...OPEN_STATUSES].map((status) => [status, 0]));
   const rows = [];
   let overdueCount = 0;
 
   for (const order of orders) {
-    if ((order.syncState === 'synced' && !isOpen(order)) || !passes(order)) continue;
-    counts.open += 1;
+    if (!passes(order)) continue;
     if (isOpen(order)) counts[order.status] += 1;
+    else if (order.syncState === 'synced') continue;
+    counts.open += 1;
     if (view.status !== 'open' && view.status !== order.status) continue;
     rows.push(order);
-    if (isOverdue(order, now)) overdueCount += 1;
+    if (isLate(order)) overdueCount += 1;
   }
   return { rows, counts, overdueCount };
 }

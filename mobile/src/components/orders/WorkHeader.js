@@ -9,12 +9,15 @@ import { space, textScale } from '../../theme';
 import DraftsBanner from '../drafts/DraftsBanner';
 import RefreshedLine from '../drafts/RefreshedLine';
 import PropertySwitch from '../properties/PropertySwitch';
-import { Button, IconButton, ScreenHeader } from '../ui';
+import { Button, IconButton, Row, ScreenHeader } from '../ui';
 
 const ROOMY = { width: 360, nameLength: 20 };
 
-/** The top of To-do and of the pool. New order gives up its words when the property's name needs the room. */
-function WorkHeader({ title, switchTestID }) {
+/**
+ * The top of To-do and of the pool. `beside` stands before New order, which gives up its words when
+ * the property's name needs the room.
+ */
+function WorkHeader({ title, beside, switchTestID }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -28,12 +31,15 @@ function WorkHeader({ title, switchTestID }) {
         caption={<PropertySwitch testID={switchTestID} />}
         title={title}
         action={
-          <NewOrder
-            variant="filled"
-            icon="plus"
-            label={t('vocabulary.action.create')}
-            onPress={() => navigation.navigate('NewOrder')}
-          />
+          <Row>
+            {beside}
+            <NewOrder
+              variant="filled"
+              icon="plus"
+              label={t('vocabulary.action.create')}
+              onPress={() => navigation.navigate('NewOrder')}
+            />
+          </Row>
         }
       >
         <RefreshedLine style={styles.refreshed} />

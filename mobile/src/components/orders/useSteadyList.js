@@ -6,6 +6,9 @@ import { refreshWork } from '../../stores/refreshStore';
 import { useWork } from '../../stores/workStore';
 import { watchHand } from '../../utils/watchHand';
 
+/** Every row that is drawn out of sight is drawn again at each filter and keystroke. */
+const DRAW_AHEAD = 120;
+
 /**
  * Keeps a live list from moving under a finger. It returns `live` as `shown`, and the time, but while
  * a hand is on the list it holds back all changes except the user's own. `listProps` are for the
@@ -50,6 +53,6 @@ export default function useSteadyList(live, viewKey) {
   return {
     shown: frame.shown,
     now: frame.now,
-    listProps: { ...hand.handlers, ref: list, keyExtractor, onRefresh },
+    listProps: { ...hand.handlers, ref: list, keyExtractor, onRefresh, drawDistance: DRAW_AHEAD },
   };
 }

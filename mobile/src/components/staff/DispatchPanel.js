@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useI18n } from '../../i18n';
 import { takeActionOnEach } from '../../stores/orderActions';
+import PropertiesOf from '../orders/PropertiesOf';
 import { Column, Notice, Text } from '../ui';
 import CandidatePanel from './CandidatePanel';
 import UrgencyFields from './UrgencyFields';
@@ -48,6 +49,7 @@ export default function DispatchPanel({ orders: ordersNow, onDone, onClose }) {
             numberOfLines={2}
           >{`${sole.location} · ${sole.description}`}</Text>
         )}
+        <PropertiesOf orders={orders} />
         <UrgencyFields orders={orders} changes={changes} onChange={setChanges} />
       </Column>
       {heldCount > 0 && (

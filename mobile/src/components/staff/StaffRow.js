@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { useUser } from '../../stores/sessionStore';
+import { hasLargeText } from '../hasLargeText';
 import { InitialsDisc, TappableRow, Text } from '../ui';
 
 /** A person with their trades and their load. `remark` joins the trades. */
@@ -13,7 +14,11 @@ export default function StaffRow({ person, load, suggested = false, remark, ...r
   return (
     <TappableRow
       testID="staff-row"
-      leading={<InitialsDisc name={person.name} tone={suggested ? 'active' : 'neutral'} />}
+      leading={
+        !hasLargeText() && (
+          <InitialsDisc name={person.name} tone={suggested ? 'active' : 'neutral'} />
+        )
+      }
       label={person.id === user.id ? t('pool.staff.me', { name: person.name }) : person.name}
       hint={[remark, trades].filter(Boolean).join(' · ')}
       trailing={
@@ -34,6 +39,6 @@ export default function StaffRow({ person, load, suggested = false, remark, ...r
 }
 
 const styles = StyleSheet.create({
-  load: { maxWidth: '35%', gap: 2 },
+  load: { maxWidth: '48%', gap: 2 },
   figure: { textAlign: 'right' },
 });

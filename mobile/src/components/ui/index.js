@@ -1,6 +1,6 @@
 export { default as BarChart } from './BarChart';
 export { default as Button } from './Button';
-export { default as Card } from './Card';
+export { default as Card, cardSurface } from './Card';
 export { default as CardList } from './CardList';
 export { default as CheckboxRow } from './CheckboxRow';
 export { default as Chip } from './Chip';

@@ -5,6 +5,7 @@ export default {
     cannotCall: '本机无法拨号，号码是 %{phone}',
     search: '搜索工单号、位置、描述、报事人或房号',
     searchShort: '搜索工单',
+    acrossProperties: '涉及 %{count} 个项目',
     allOpen: '未关单',
     allEnded: '已关单和已取消',
     sort: { deadline: '时限最近', newest: '最新建单', label: '排序：%{current}。改为%{next}' },
@@ -100,6 +101,7 @@ export default {
     cannotCall: 'This device cannot make calls. The number is %{phone}',
     search: 'Search by number, place, text, customer or unit',
     searchShort: 'Search',
+    acrossProperties: 'Across %{count} properties',
     allOpen: 'Open',
     allEnded: 'Closed and cancelled',
     sort: {

@@ -5,12 +5,10 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import { useStyles } from '../../theme';
 import OpenOrder from './pool/OpenOrder';
-import PoolList from './pool/PoolList';
+import PoolPage from './pool/PoolPage';
 import useSideBySide from './pool/useSideBySide';
 
 const openIdIn = ({ routes, index }) => routes[index].params?.order;
@@ -24,7 +22,6 @@ function ListAndOrder(props) {
     StackRouter,
     props,
   );
-  const styles = useStyles(themedStyles);
   const sideBySide = useSideBySide();
   const openId = openIdIn(state);
 
@@ -38,18 +35,13 @@ function ListAndOrder(props) {
     [navigation, sideBySide],
   );
 
+  const pane = descriptors[state.routes[state.index].key].render();
   return (
     <NavigationContent>
-      <View style={styles.sides}>
-        {(sideBySide || !openId) && (
-          <View style={sideBySide ? styles.list : styles.rest}>
-            <PoolList openId={openId} onOpen={open} />
-          </View>
-        )}
-        <View style={sideBySide || openId ? styles.rest : styles.absent}>
-          {descriptors[state.routes[state.index].key].render()}
-        </View>
-      </View>
+      {(sideBySide || !openId) && (
+        <PoolPage openId={openId} onOpen={open} pane={sideBySide && pane} />
+      )}
+      {!sideBySide && pane}
     </NavigationContent>
   );
 }
@@ -68,17 +60,3 @@ export default function OrderPoolScreen() {
     </Pool.Navigator>
   );
 }
-
-const themedStyles = ({ colors }) =>
-  StyleSheet.create({
-    sides: { flex: 1, flexDirection: 'row' },
-    list: {
-      width: '40%',
-      minWidth: 400,
-      maxWidth: 560,
-      borderRightWidth: 1,
-      borderColor: colors.rule,
-    },
-    rest: { flex: 1 },
-    absent: { display: 'none' },
-  });

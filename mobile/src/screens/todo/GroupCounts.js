@@ -5,6 +5,7 @@ import { Tappable, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useUser } from '../../stores/sessionStore';
 import { radius, space, textScale, useStyles } from '../../theme';
+import useWatchedCards from './useWatchedCards';
 
 /** Whose daily work each group is. Others see its card only while it holds something of theirs. */
 const USUAL_ROLES = {
@@ -19,34 +20,41 @@ const USUAL_ROLES = {
 /** From this text size the cards lie flat, and those that count nothing give up their room. */
 const LARGE_TEXT = 1.2;
 
-/** A small card for each group, which leads to it. Even six leave the first row of work in view. */
-export default function GroupCounts({ groups, onPress }) {
+/** No more than this leave the first row of work in view. */
+const MOST_CARDS = 6;
+
+/** A small card for each group, which leads to it, and for what a dispatcher watches in the pool. */
+export default function GroupCounts({ groups, now, onPress }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
   const user = useUser();
+  const watched = useWatchedCards(now);
 
+  const ofGroups = Object.entries(groups)
+    .filter(([group, { length }]) => length > 0 || hasRole(user, ...USUAL_ROLES[group]))
+    .map(([name, { length }]) => ({ name, count: length, open: () => onPress(name) }));
   const flat = textScale() >= LARGE_TEXT;
-  const shown = Object.entries(groups).filter(
-    ([group, { length }]) => length > 0 || (!flat && hasRole(user, ...USUAL_ROLES[group])),
-  );
-  const share = shown.length === 4 ? styles.half : styles.third;
+  const cards = [...ofGroups, ...watched]
+    .filter(({ count }) => count > 0 || !flat)
+    .slice(0, MOST_CARDS);
+  const share = cards.length === 4 ? styles.half : styles.third;
 
   return (
     <View style={styles.grid}>
-      {shown.map(([group, { length }]) => (
+      {cards.map(({ name, count, ink = 'text', open }) => (
         <Tappable
-          key={group}
-          testID={`todo-count-${group}`}
-          label={`${t(`todo.card.${group}`)} ${length}`}
-          resting={length === 0}
-          onPress={() => onPress(group)}
+          key={name}
+          testID={`todo-count-${name}`}
+          label={`${t(`todo.card.${name}`)} ${count}`}
+          resting={count === 0}
+          onPress={open}
           style={[styles.card, flat ? styles.flat : share]}
         >
-          <Text variant="title" color={length > 0 ? 'text' : 'caption'}>
-            {length}
+          <Text variant="title" color={count > 0 ? ink : 'caption'}>
+            {count}
           </Text>
           <Text variant="note" color="textQuiet">
-            {t(`todo.card.${group}`)}
+            {t(`todo.card.${name}`)}
           </Text>
         </Tappable>
       ))}

@@ -1,9 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import FirstStepsNotice from '../../components/admin/FirstStepsNotice';
 import ContractRow from '../../components/contracts/ContractRow';
 import FirstLoad from '../../components/drafts/FirstLoad';
 import TaskRow from '../../components/inspections/TaskRow';
 import OrderRow from '../../components/orders/OrderRow';
+import useDesk from '../../components/orders/useDesk';
 import useSteadyList from '../../components/orders/useSteadyList';
 import WorkHeader from '../../components/orders/WorkHeader';
 import DispatchPanel from '../../components/staff/DispatchPanel';
@@ -19,6 +21,7 @@ const kindOf = (row) => row.kind;
 
 export default function TodoScreen({ navigation }) {
   const { t } = useI18n();
+  const atDesk = useDesk();
   const propertyId = useChosenPropertyId();
   const { shown: everywhere, now, listProps } = useSteadyList(useTodoGroups(), propertyId);
   const groups = useMemo(() => withinProperty(everywhere, propertyId), [everywhere, propertyId]);
@@ -39,6 +42,7 @@ export default function TodoScreen({ navigation }) {
         <OrderRow
           order={record}
           now={now}
+          atDesk={atDesk}
           showProperty={!propertyId}
           showAssignee={group !== 'mine' || record.syncState === 'conflict'}
           onPress={openOrder}
@@ -46,7 +50,7 @@ export default function TodoScreen({ navigation }) {
         />
       );
     },
-    [now, openOrder, propertyId, t],
+    [atDesk, now, openOrder, propertyId, t],
   );
 
   function showGroup(group) {
@@ -64,7 +68,8 @@ export default function TodoScreen({ navigation }) {
           <>
             <WorkHeader title={t('vocabulary.tab.todo')} switchTestID="property-switch" />
             <Column padded>
-              {rows.length > 0 && <GroupCounts groups={groups} onPress={showGroup} />}
+              <FirstStepsNotice />
+              {rows.length > 0 && <GroupCounts groups={groups} now={now} onPress={showGroup} />}
               <ElsewhereLine count={countAll(everywhere) - countAll(groups)} />
             </Column>
           </>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import CallButton from '../../components/CallButton';
+import useDesk from '../../components/orders/useDesk';
 import { Card, Column, InitialsDisc, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { height, radius, space, useStyles } from '../../theme';
@@ -11,42 +12,47 @@ const PART_INKS = { overdue: 'danger', unaccepted: 'info', onHold: 'textQuiet' }
 export default function WorkloadCard({ person, load, heaviest, onPress }) {
   const { t, formatList } = useI18n();
   const styles = useStyles(themedStyles);
+  const atDesk = useDesk();
   const trades = formatList(person.trades.map((type) => t(`vocabulary.trade.${type}`)));
   const share = (count) => ({ width: `${(100 * count) / heaviest}%` });
 
   return (
     <View testID="workload-card">
       <Card onPress={onPress}>
-        <Row gap="md" style={styles.who}>
-          <InitialsDisc name={person.name} tone="neutral" />
-          <Column fill style={styles.names}>
-            <Text variant="lead">{person.name}</Text>
-            {trades ? (
-              <Text variant="note" color="textQuiet">
-                {trades}
-              </Text>
-            ) : null}
-          </Column>
-        </Row>
-        {load.open > 0 && (
-          <View style={styles.bar}>
-            <View style={[styles.late, share(load.overdue)]} />
-            <View style={[styles.inTime, share(load.open - load.overdue)]} />
-          </View>
-        )}
-        <Row wrap style={styles.figures}>
-          <Text color={load.open > 0 ? 'text' : 'success'} strong>
-            {load.open > 0 ? t('pool.load.open', { count: load.open }) : t('pool.load.free')}
-          </Text>
-          {Object.entries(PART_INKS).map(
-            ([part, ink]) =>
-              load[part] > 0 && (
-                <Text key={part} color={ink}>
-                  {t(`pool.load.${part}`, { count: load[part] })}
+        <View style={atDesk ? styles.abreast : styles.stacked}>
+          <Row gap="md" fill={atDesk} style={styles.who}>
+            <InitialsDisc name={person.name} tone="neutral" />
+            <Column fill style={styles.names}>
+              <Text variant="lead">{person.name}</Text>
+              {trades ? (
+                <Text variant="note" color="textQuiet">
+                  {trades}
                 </Text>
-              ),
-          )}
-        </Row>
+              ) : null}
+            </Column>
+          </Row>
+          <Column gap="sm" fill={atDesk}>
+            {load.open > 0 && (
+              <View style={styles.bar}>
+                <View style={[styles.late, share(load.overdue)]} />
+                <View style={[styles.inTime, share(load.open - load.overdue)]} />
+              </View>
+            )}
+            <Row wrap style={styles.figures}>
+              <Text color={load.open > 0 ? 'text' : 'success'} strong>
+                {load.open > 0 ? t('pool.load.open', { count: load.open }) : t('pool.load.free')}
+              </Text>
+              {Object.entries(PART_INKS).map(
+                ([part, ink]) =>
+                  load[part] > 0 && (
+                    <Text key={part} color={ink}>
+                      {t(`pool.load.${part}`, { count: load[part] })}
+                    </Text>
+                  ),
+              )}
+            </Row>
+          </Column>
+        </View>
       </Card>
       <CallButton phone={person.phone} name={person.name} style={styles.call} />
     </View>
@@ -55,13 +61,14 @@ export default function WorkloadCard({ person, load, heaviest, onPress }) {
 
 const themedStyles = ({ colors, tones }) =>
   StyleSheet.create({
+    stacked: { gap: space.md },
+    abreast: { flexDirection: 'row', alignItems: 'center', paddingRight: height.touch + space.lg },
     who: { minHeight: height.touch, paddingRight: height.touch + space.sm },
     names: { gap: 2 },
     call: { position: 'absolute', top: space.lg, right: space.lg },
     bar: {
       flexDirection: 'row',
       height: 6,
-      marginTop: space.xs,
       backgroundColor: colors.rule,
       borderRadius: radius.round,
       overflow: 'hidden',

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import FirstLoad from '../../components/drafts/FirstLoad';
 import RefreshedLine from '../../components/drafts/RefreshedLine';
+import useShowInPool from '../../components/orders/useShowInPool';
 import useSteadyList from '../../components/orders/useSteadyList';
 import PropertySwitch from '../../components/properties/PropertySwitch';
 import {
@@ -14,7 +15,6 @@ import {
   SectionHeading,
 } from '../../components/ui';
 import { useI18n } from '../../i18n';
-import { showOnlyInPool } from '../../stores/poolStore';
 import { useChosenPropertyId } from '../../stores/propertyStore';
 import { useWork } from '../../stores/workStore';
 import { workloadOf } from '../../utils/workload';
@@ -29,11 +29,7 @@ export default function WorkloadScreen({ navigation }) {
     () => workloadOf({ orders, staff, propertyId, now }),
     [now, orders, propertyId, staff],
   );
-
-  function showInPool(choices) {
-    showOnlyInPool(choices);
-    navigation.popTo('Tabs', { screen: 'Orders' });
-  }
+  const showInPool = useShowInPool();
 
   const totals = [
     {

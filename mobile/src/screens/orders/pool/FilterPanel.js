@@ -1,12 +1,14 @@
 import { ORDER_TYPES, PRIORITIES } from '@lanetend/rules';
 import { StyleSheet } from 'react-native';
 
+import useDesk from '../../../components/orders/useDesk';
 import PropertyField from '../../../components/properties/PropertyField';
+import ExportButton from '../../../components/report/ExportButton';
 import { Button, ChipGroup, FieldFrame, Panel, Row } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { choosePoolView, clearPoolFilters } from '../../../stores/poolStore';
 import { chooseProperty, useProperties } from '../../../stores/propertyStore';
-import { countFilters } from '../../../utils/poolFilters';
+import { countFilters, toOrdersQuery } from '../../../utils/poolFilters';
 import AssigneeFilter from './AssigneeFilter';
 import { FLAG_LABELS, FLAGS, flagsOn } from './flagFilters';
 
@@ -25,6 +27,7 @@ function Several(chips) {
 export default function FilterPanel({ view, count, onClose }) {
   const { t, optionsOf } = useI18n();
   const properties = useProperties();
+  const atDesk = useDesk();
 
   return (
     <Panel
@@ -70,6 +73,7 @@ export default function FilterPanel({ view, count, onClose }) {
       {properties.length > 1 && (
         <PropertyField allowAll value={view.propertyId} onChange={chooseProperty} />
       )}
+      {!atDesk && <ExportButton filters={toOrdersQuery(view)} />}
     </Panel>
   );
 }

@@ -12,7 +12,7 @@ import { countFilters } from '../../../utils/poolFilters';
 import FilterPanel from './FilterPanel';
 
 /** The search field, with the ways to the filters and the workload. `count` is how many orders match. */
-export default function PoolSearch({ view, count }) {
+export default function PoolSearch({ view, count, style }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const user = useUser();
@@ -20,7 +20,7 @@ export default function PoolSearch({ view, count }) {
   const filterCount = countFilters(view);
 
   return (
-    <Row padded>
+    <Row style={style}>
       <Column fill>
         <SearchField
           testID="pool-search"

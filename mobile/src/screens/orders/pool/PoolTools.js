@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import ExportButton from '../../../components/report/ExportButton';
 import { Icon, Tappable, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { choosePoolView } from '../../../stores/poolStore';
 import { radius, space } from '../../../theme';
-import { isEndedStatus } from '../../../utils/poolFilters';
+import { isEndedStatus, toOrdersQuery } from '../../../utils/poolFilters';
 
 function Tool({ icon, words, color = 'textQuiet', ...tappable }) {
   return (
@@ -18,7 +19,7 @@ function Tool({ icon, words, color = 'textQuiet', ...tappable }) {
 }
 
 /** The line over the rows: what is late, the order of the rows, and selecting several. */
-export default function PoolTools({ view, overdueCount, selection }) {
+export default function PoolTools({ view, overdueCount, selection, atDesk }) {
   const { t } = useI18n();
   const otherSort = view.sort === 'deadline' ? 'newest' : 'deadline';
   const sortName = t(`pool.sort.${view.sort}`);
@@ -45,6 +46,7 @@ export default function PoolTools({ view, overdueCount, selection }) {
         />
       )}
       <View style={styles.end}>
+        {atDesk && <ExportButton variant="link" filters={toOrdersQuery(view)} />}
         {selection && (
           <Tool
             testID="pool-select"

@@ -2,6 +2,7 @@ import { mayTake, obstacleTo, Refusal } from '@lanetend/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import PropertiesOf from '../../../components/orders/PropertiesOf';
 import DispatchPanel from '../../../components/staff/DispatchPanel';
 import { Button, ConfirmDialog, IconButton, Row, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
@@ -91,7 +92,9 @@ export default function SelectionBar({ selection, rows, onDone }) {
           dismissLabel={t('common.back')}
           onConfirm={closeAll}
           onClose={() => setAsked(null)}
-        />
+        >
+          <PropertiesOf orders={fitFor('close')} />
+        </ConfirmDialog>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { ORDER_STATUSES } from '@lanetend/rules';
-import { useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/ui';
@@ -11,6 +11,21 @@ import useSideBySide from './useSideBySide';
 /** This much of the chips before the chosen one stays in view. */
 const LEAD_IN = 120;
 
+const StatusChip = memo(function StatusChip({ value, selected, onPlace, ...chip }) {
+  return (
+    <Chip
+      role="radio"
+      selected={selected}
+      onPress={() => choosePoolView({ status: value })}
+      onLayout={({ nativeEvent }) => onPlace({ value, selected, left: nativeEvent.layout.x })}
+      {...chip}
+    />
+  );
+});
+
+const slideTo = (slider, left, animated) =>
+  slider.current?.scrollTo({ x: Math.max(0, left - LEAD_IN), animated });
+
 /** One line that slides under a thumb and keeps the chosen chip in view. At a desk it wraps. */
 export default function StatusChips({ status, counts }) {
   const { t, optionsOf } = useI18n();
@@ -18,16 +33,14 @@ export default function StatusChips({ status, counts }) {
   const slider = useRef(null);
   const lefts = useRef({});
 
-  const slideTo = (left, animated) =>
-    slider.current?.scrollTo({ x: Math.max(0, left - LEAD_IN), animated });
   useEffect(() => {
-    slideTo(lefts.current[status] ?? 0, true);
+    slideTo(slider, lefts.current[status] ?? 0, true);
   }, [status]);
 
-  function notePlace(value, { x }) {
-    if (value === status && x !== lefts.current[value]) slideTo(x, false);
-    lefts.current[value] = x;
-  }
+  const notePlace = useCallback(({ value, selected, left }) => {
+    if (selected && left !== lefts.current[value]) slideTo(slider, left, false);
+    lefts.current[value] = left;
+  }, []);
 
   const options = [
     { value: 'open', label: t('pool.allOpen') },
@@ -42,14 +55,13 @@ export default function StatusChips({ status, counts }) {
       style={[styles.chips, wraps && styles.wrapped]}
     >
       {options.map(({ value, label }) => (
-        <Chip
+        <StatusChip
           key={value}
-          role="radio"
+          value={value}
           label={label}
           count={counts[value]}
           selected={value === status}
-          onPress={() => choosePoolView({ status: value })}
-          onLayout={({ nativeEvent }) => notePlace(value, nativeEvent.layout)}
+          onPlace={notePlace}
         />
       ))}
     </View>

@@ -1,25 +1,24 @@
 import { memo, useCallback, useState } from 'react';
 
 import OrderRow from '../../../components/orders/OrderRow';
-import WorkHeader from '../../../components/orders/WorkHeader';
+import useDesk from '../../../components/orders/useDesk';
 import DispatchPanel from '../../../components/staff/DispatchPanel';
 import { QueryList, Screen } from '../../../components/ui';
-import { useI18n } from '../../../i18n';
 import { useUser } from '../../../stores/sessionStore';
 import { batchActionsOf } from '../../../utils/batches';
 import BatchOutcome from './BatchOutcome';
-import FilterSummary from './FilterSummary';
 import PoolEmpty from './PoolEmpty';
-import PoolSearch from './PoolSearch';
-import PoolTools from './PoolTools';
+import PoolToolbar from './PoolToolbar';
 import SelectionBar from './SelectionBar';
-import StatusChips from './StatusChips';
 import usePool from './usePool';
 import useSelection from './useSelection';
+import WidePage from './WidePage';
 
-function PoolList({ openId, onOpen }) {
-  const { t } = useI18n();
-  const { view, ended, now, counts, overdueCount, query, listProps } = usePool();
+/** The list of orders, and on a wide screen the `pane` beside it. */
+function PoolPage({ openId, onOpen, pane }) {
+  const atDesk = useDesk();
+  const pool = usePool();
+  const { view, ended, now, counts, query, listProps } = pool;
   const selection = useSelection();
   const [toDispatch, setToDispatch] = useState(null);
   const [batch, setBatch] = useState(null);
@@ -33,6 +32,7 @@ function PoolList({ openId, onOpen }) {
       <OrderRow
         order={item}
         now={now}
+        atDesk={atDesk}
         showProperty={showProperty}
         checked={ticked?.has(item.id)}
         current={!ticked && item.id === openId}
@@ -41,7 +41,7 @@ function PoolList({ openId, onOpen }) {
         onDispatch={setToDispatch}
       />
     ),
-    [maySelect, now, onOpen, openId, showProperty, ticked, toggle],
+    [atDesk, maySelect, now, onOpen, openId, showProperty, ticked, toggle],
   );
 
   function concludeBatch(done) {
@@ -49,9 +49,13 @@ function PoolList({ openId, onOpen }) {
     selection.end();
   }
 
-  return (
+  const toolbar = (
+    <PoolToolbar pool={pool} selection={maySelect ? selection : null} atDesk={atDesk} />
+  );
+  const list = (
     <Screen
       testID="pool"
+      width={pane ? 'full' : 'page'}
       scroll={false}
       footer={
         ticked && <SelectionBar selection={selection} rows={query.items} onDone={concludeBatch} />
@@ -60,19 +64,7 @@ function PoolList({ openId, onOpen }) {
       <QueryList
         query={query}
         renderItem={renderOrder}
-        header={
-          <>
-            <WorkHeader title={t('pool.title')} />
-            <PoolSearch view={view} count={ended ? null : query.items.length} />
-            <StatusChips status={view.status} counts={counts} />
-            <FilterSummary view={view} />
-            <PoolTools
-              view={view}
-              overdueCount={overdueCount}
-              selection={maySelect ? selection : null}
-            />
-          </>
-        }
+        header={atDesk ? null : toolbar}
         empty={<PoolEmpty view={view} openMatches={counts.open} />}
         {...listProps}
       />
@@ -80,6 +72,7 @@ function PoolList({ openId, onOpen }) {
       {toDispatch && <DispatchPanel orders={[toDispatch]} onClose={() => setToDispatch(null)} />}
     </Screen>
   );
+  return pane ? <WidePage toolbar={atDesk && toolbar} list={list} pane={pane} /> : list;
 }
 
-export default memo(PoolList);
+export default memo(PoolPage);
