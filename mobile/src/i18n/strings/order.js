@@ -45,6 +45,8 @@ export default {
       title: '收款待核实',
       message:
         '%{time} 银行到账 %{received}，工单应收 %{charge}。可能是重复付款或按旧金额付款，请项目经理核实。',
+      reversed:
+        '%{time} 银行告知 %{received} 已退回或撤销，工单应收 %{charge}。请项目经理核实是否需要重新收款。',
     },
     photos: { before: '处理前', after: '处理后' },
     links: { source: '返工的原工单', equipment: '相关设备及资料' },
@@ -120,6 +122,8 @@ export default {
       title: 'A payment needs review',
       message:
         'The bank received %{received} on %{time}, and the order’s charge is %{charge}. A manager should check whether it was paid twice or at an old amount.',
+      reversed:
+        'On %{time} the bank reported %{received} as refunded or reversed, and the order’s charge is %{charge}. A manager should check whether it is still owed.',
     },
     photos: { before: 'Before', after: 'After' },
     links: { source: 'Original order', equipment: 'Equipment and its documents' },

@@ -96,6 +96,7 @@ const WORDS = {
     rework: { name: '返工' },
     release: { name: '退回工单池', did: '退回工单池' },
     payment: { name: '扫码收款', did: '扫码收款 %{amount}' },
+    reversal: { did: '银行已退回或撤销 %{amount}' },
   },
   en: {
     create: { name: 'New order', did: 'Raised' },
@@ -195,6 +196,7 @@ const WORDS = {
     rework: { name: 'Rework' },
     release: { name: 'Return to the pool', did: 'Returned to the pool' },
     payment: { name: 'QR payment', did: '%{amount} paid by QR code' },
+    reversal: { did: 'The bank refunded or reversed %{amount}' },
   },
 };
 

@@ -13,6 +13,7 @@ const LOOKS = {
   complete: { icon: 'check-all', tone: 'success' },
   charge: { icon: 'qrcode' },
   payment: { icon: 'qrcode', tone: 'success' },
+  reversal: { icon: 'cash-refund' },
   record_payment: { icon: 'cash-check', tone: 'success' },
   close: { icon: 'archive-check-outline' },
   cancel: { icon: 'close-circle-outline', tone: 'danger' },

@@ -32,7 +32,7 @@ export default function OrderNotices({ order }) {
           tone="danger"
           testID="payment-review"
           title={t('order.review.title')}
-          message={t('order.review.message', {
+          message={t(payment.isReversed ? 'order.review.reversed' : 'order.review.message', {
             time: formatInstant(at),
             received: formatYuan(payment.amountCents),
             charge: formatYuan(order.amountCents ?? 0),

@@ -4,11 +4,16 @@ import { getI18n } from '../../../i18n';
 
 const FREEING = ['hand_back', 'release'];
 
-/** Gives each event a `name`: its action, or `reassign` for a dispatch of an order that was held. */
+function nameOf({ action, payment }, wasHeld) {
+  if (payment?.isReversed) return 'reversal';
+  return action === 'dispatch' && wasHeld ? 'reassign' : action;
+}
+
+/** Gives each event the `name` by which people know it, which is mostly its action. */
 export function nameEvents(events) {
   let held = false;
   return events.map((event) => {
-    const name = event.action === 'dispatch' && held ? 'reassign' : event.action;
+    const name = nameOf(event, held);
     held = event.action === 'dispatch' || (held && !FREEING.includes(event.action));
     return { ...event, name };
   });
