@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,24 +8,23 @@ import { ToastHost } from './src/components/ui';
 import { setLocale } from './src/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 import toastNotice from './src/navigation/toastNotice';
-import { startApp } from './src/stores/accountActions';
 import { onNotice } from './src/stores/noticeStore';
+import { openApp } from './src/stores/openApp';
 import { usePreferences } from './src/stores/preferencesStore';
 import { queryClient } from './src/stores/requests';
-import { useSession } from './src/stores/sessionStore';
 import { ThemeProvider, useAppFonts } from './src/theme';
 
 SplashScreen.preventAutoHideAsync();
 
 export default function App() {
   const { locale, theme } = usePreferences();
-  const hasStarted = useSession(({ phase }) => phase !== 'starting');
-  const ready = useAppFonts() && hasStarted;
+  const [isOpen, setIsOpen] = useState(false);
+  const ready = useAppFonts() && isOpen;
 
   useEffect(() => onNotice(toastNotice), []);
 
   useEffect(() => {
-    startApp();
+    openApp().finally(() => setIsOpen(true));
   }, []);
 
   useLayoutEffect(() => setLocale(locale), [locale]);

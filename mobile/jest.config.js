@@ -10,16 +10,19 @@ const UNCOMPILED = [
   'yocto-queue',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const projectFor = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
       {
         configFile: require.resolve('./babel.config.js'),
-        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+        caller: { name: 'metro', bundler: 'metro', platform },
       },
     ],
   },
@@ -29,5 +32,12 @@ module.exports = {
     '^axios$': require.resolve('axios'),
     '/lib/push$': '<rootDir>/../test/standin/local-push.js',
   },
+});
+
+module.exports = {
+  projects: [
+    projectFor('ios', ['**/*.test.js']),
+    projectFor('android', ['<rootDir>/test/systems/*.test.js']),
+  ],
   testTimeout: 60_000,
 };

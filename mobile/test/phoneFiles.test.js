@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 
 import useSavedForm from '../src/components/drafts/useSavedForm';
@@ -27,13 +28,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, text) => keychain.set(key, text),
-  };
-});
 
 const ROUTE = { name: 'NewOrder', params: { sourceOrderId: 'a' } };
 const ORDER = {
@@ -180,6 +174,19 @@ test.each([
   expect(resize.mock.calls).toEqual(calls);
 });
 
+test('field failure 6: the full-size shot does not stay on the phone', async () => {
+  const shot = shotOf('with its position');
+  await keepShot(shot);
+  expect(new File(shot.uri).exists).toBe(false);
+});
+
+test('a sign-in that the key store cannot decrypt counts as none', async () => {
+  jest
+    .spyOn(SecureStore, 'getItemAsync')
+    .mockRejectedValueOnce(new Error('Could not decrypt the value'));
+  expect(await readSignIn()).toBeNull();
+});
+
 test('field failure 15: a full phone says that Save failed, and keeps the form', async () => {
   openForm();
   await describeAs('排水沟堵塞');
@@ -191,8 +198,17 @@ test('field failure 15: a full phone says that Save failed, and keeps the form',
   expect(useWork.getState().drafts).toEqual([]);
 });
 
-test('a refused camera is explained, with a way to the phone’s settings', async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+test.each([
+  ['camera', () => ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false })],
+  [
+    'storage, before Android 10,',
+    () =>
+      ImagePicker.launchCameraAsync.mockRejectedValueOnce({
+        code: 'ERR_USER_REJECTED_PERMISSIONS',
+      }),
+  ],
+])('refused %s access is explained, with a way to the phone’s settings', async (_, refuse) => {
+  refuse();
   openForm();
   await tap('拍照');
   await tap('去设置');

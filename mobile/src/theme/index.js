@@ -2,7 +2,7 @@ export { motion } from './motion';
 export { PALETTES } from './palettes';
 export { columnWidth, height, radius, space } from './scales';
 export { default as ThemeProvider, useTheme } from './ThemeProvider';
-export { textScale } from './typeface';
+export { scaledLength, textScale } from './typeface';
 export { typography } from './typography';
 export { default as useAppFonts } from './useAppFonts';
 export { default as useStyles } from './useStyles';

@@ -10,3 +10,6 @@ export const typeface = (fontFamily) => ({ fontFamily });
 export const textLength = (points) => points;
 
 export const textScale = () => PixelRatio.getFontScale();
+
+/** A `textLength` for a box, which the phone does not scale as it does text. */
+export const scaledLength = (length) => length * textScale();

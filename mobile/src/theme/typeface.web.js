@@ -12,3 +12,5 @@ export const textLength = (points) => `${points / DEFAULT_FONT_SIZE}rem`;
 
 export const textScale = () =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+
+export const scaledLength = (length) => length;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../../i18n';
-import { motion, space, useStyles } from '../../theme';
-import { IconButton, Row, Text } from '../ui';
+import { space, useStyles } from '../../theme';
+import { IconButton, Overlay, Row, Text, useSafePadding } from '../ui';
 import Photo from './Photo';
 import Zoomable from './Zoomable';
 
@@ -13,7 +12,7 @@ import Zoomable from './Zoomable';
 export default function PhotoViewer({ photoIds, firstIndex, onClose }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
-  const insets = useSafeAreaInsets();
+  const safePadding = useSafePadding();
   const [index, setIndex] = useState(firstIndex);
 
   const total = photoIds.length;
@@ -21,16 +20,8 @@ export default function PhotoViewer({ photoIds, firstIndex, onClose }) {
   const move = (step) => setIndex((index + step + total) % total);
 
   return (
-    <Modal
-      aria-label={title}
-      animationType={motion.panel}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
-      <GestureHandlerRootView
-        style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView style={[styles.page, safePadding]}>
         <Row spread style={styles.bar}>
           <Text variant="lead" aria-live="polite">
             {title}
@@ -49,7 +40,7 @@ export default function PhotoViewer({ photoIds, firstIndex, onClose }) {
           </Row>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

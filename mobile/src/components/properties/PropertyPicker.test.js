@@ -17,6 +17,8 @@ jest.mock('@shopify/flash-list', () => {
   return { FlashList: (props) => <FlatList {...props} initialNumToRender={20} /> };
 });
 
+const IOS_WINDOW = 'RNSFullWindowOverlay';
+
 const properties = HARD_PROPERTIES.map((property) => ({ ...property, id: property.code }));
 
 beforeEach(() => {
@@ -33,7 +35,7 @@ function expectWhole(text) {
   const { fontFamily, fontWeight } = StyleSheet.flatten(text.props.style);
   expect({ fontFamily, fontWeight }).toEqual({ fontFamily: expect.stringMatching(/^Inter_/) });
 
-  for (let node = text; node; node = node.parent) {
+  for (let node = text; node && node.type !== IOS_WINDOW; node = node.parent) {
     if (typeof node.type !== 'string') continue;
     const { height, maxHeight } = StyleSheet.flatten(node.props.style) ?? {};
     expect({ height, maxHeight, horizontal: node.props.horizontal }).toEqual({});

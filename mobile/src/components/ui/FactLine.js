@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { space, typography } from '../../theme';
+import { scaledLength, space, typography } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -8,7 +8,7 @@ import Text from './Text';
 export default function FactLine({ icon, color = 'textQuiet', ...text }) {
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: scaledLength(typography.prose.lineHeight) }]}>
         <Icon name={icon} size={16} color={color} />
       </View>
       <Text color={color} style={styles.fact} {...text} />
@@ -18,6 +18,6 @@ export default function FactLine({ icon, color = 'textQuiet', ...text }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
-  icon: { height: typography.prose.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   fact: { flexGrow: 1 },
 });

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { typography, useStyles, useTheme } from '../../theme';
 import FieldFrame from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
 import Icon from './Icon';
+import { useScrolling } from './ScrollArea';
 import Text from './Text';
 
 /** A text input in its frame. Props that are not named here go to the `TextInput`. */
@@ -26,10 +27,18 @@ export default function Field({
   const { colors } = useTheme();
   const shared = useStyles(fieldStyles);
   const [focused, setFocused] = useState(false);
+  const { follow, showFollowed } = useScrolling();
+  const box = useRef(null);
+
+  useEffect(() => (focused ? follow(box.current) : undefined), [focused, follow]);
 
   return (
     <FieldFrame label={label} optional={optional} hint={hint} error={error} corner={corner}>
-      <View style={[shared.box, focused && shared.focused, error && shared.invalid]}>
+      <View
+        ref={box}
+        onLayout={() => focused && showFollowed()}
+        style={[shared.box, focused && shared.focused, error && shared.invalid]}
+      >
         {icon && <Icon name={icon} color="caption" style={shared.leading} />}
         {prefix && (
           <Text variant="entry" color="textQuiet" style={shared.leading}>

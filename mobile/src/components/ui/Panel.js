@@ -1,29 +1,23 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  StyleSheet,
-  TouchableWithoutFeedback,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import { columnWidth, motion, radius, space, useStyles } from '../../theme';
+import { columnWidth, radius, space, useStyles } from '../../theme';
 import { cardSurface } from './Card';
 import IconButton from './IconButton';
+import KeyboardRoom from './KeyboardRoom';
+import Overlay from './Overlay';
 import ScrollArea from './ScrollArea';
 import Text from './Text';
-import useIsUncovered from './useIsUncovered';
+import useSafePadding from './useSafePadding';
 
 /**
  * A surface over the screen, placed at the `bottom` or the `center`. Back, Escape and a tap outside
  * call `onClose`. With `scroll` off it is tall and has no margins, for a list.
  */
 export default function Panel({
-  visible = true,
+  visible,
   title,
   onClose,
-  onDismiss,
   placement = 'bottom',
   scroll = true,
   footer,
@@ -32,29 +26,15 @@ export default function Panel({
 }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
-  const insets = useSafeAreaInsets();
-  const isUncovered = useIsUncovered();
+  const { paddingBottom, ...otherSides } = useSafePadding();
   const atBottom = placement === 'bottom';
-
-  const clearance = {
-    marginTop: insets.top + space.xl,
-    ...(atBottom ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom + space.xl }),
-  };
+  const clearance = atBottom ? { paddingBottom } : { marginBottom: paddingBottom + space.xl };
 
   return (
-    <Modal
-      visible={visible && isUncovered}
-      aria-label={title}
-      animationType={motion.panel}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, !atBottom && styles.centering]}
+    <Overlay visible={visible} label={title} onClose={onClose}>
+      <KeyboardRoom
+        spare={paddingBottom}
+        style={[styles.stage, otherSides, !atBottom && styles.centering]}
       >
         <View
           testID={testID}
@@ -78,8 +58,8 @@ export default function Panel({
         <TouchableWithoutFeedback accessible={false} focusable={false} onPress={onClose}>
           <View style={StyleSheet.absoluteFill} />
         </TouchableWithoutFeedback>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardRoom>
+    </Overlay>
   );
 }
 
@@ -91,13 +71,14 @@ const themedStyles = ({ colors }) =>
       justifyContent: 'flex-end',
       backgroundColor: colors.scrim,
     },
-    centering: { justifyContent: 'center', paddingHorizontal: space.page },
+    centering: { justifyContent: 'center', paddingLeft: space.page, paddingRight: space.page },
     surface: {
       ...cardSurface(colors),
       zIndex: 1,
       flexShrink: 1,
       width: '100%',
       maxWidth: columnWidth.dialog,
+      marginTop: space.xl,
     },
     sheet: {
       maxWidth: columnWidth.page,

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { columnWidth, space, useStyles } from '../../theme';
+import KeyboardRoom from './KeyboardRoom';
 import ScrollArea from './ScrollArea';
+import useSafePadding from './useSafePadding';
 
 /**
  * A page that keeps clear of the system's bars and the keyboard, in a column of the given `width`.
@@ -20,21 +21,15 @@ export default function Screen({
   testID,
 }) {
   const styles = useStyles(themedStyles);
-  const insets = useSafeAreaInsets();
+  const safePadding = useSafePadding();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
 
   const column = [styles.column, { maxWidth: columnWidth[width] }];
-  const safeArea = {
-    paddingTop: insets.top,
-    paddingRight: insets.right,
-    paddingBottom: isAboveTabs ? 0 : insets.bottom,
-    paddingLeft: insets.left,
-  };
+  const paddingBottom = isAboveTabs ? 0 : safePadding.paddingBottom;
 
-  // Android draws edge to edge and no longer resizes for the keyboard, so both systems need padding.
   return (
-    <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.page}>
-      <View style={[styles.fill, safeArea]}>
+    <KeyboardRoom spare={paddingBottom} testID={testID} style={styles.page}>
+      <View style={[styles.fill, safePadding, { paddingBottom }]}>
         {header ? <View style={column}>{header}</View> : null}
         {scroll ? (
           <ScrollArea onRefresh={onRefresh}>
@@ -45,7 +40,7 @@ export default function Screen({
         )}
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

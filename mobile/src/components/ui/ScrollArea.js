@@ -1,36 +1,38 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { createScrolling, NO_SCROLLING } from './scrolling';
 import useBusyPress from './useBusyPress';
 
-const RevealContext = createContext(() => {});
+const ScrollingContext = createContext(NO_SCROLLING);
 
-/** Returns `reveal(view)`, which scrolls the screen or panel around the caller to that view. */
-export const useReveal = () => useContext(RevealContext);
+/** The controls of the screen or panel that scrolls around the caller. */
+export const useScrolling = () => useContext(ScrollingContext);
+
+/** Returns `reveal(view)`, which scrolls to that view. */
+export const useReveal = () => useScrolling().reveal;
+
+export function OutsideScrollArea({ children }) {
+  return <ScrollingContext value={NO_SCROLLING}>{children}</ScrollingContext>;
+}
 
 export default function ScrollArea({ onRefresh, children }) {
-  const scroller = useRef(null);
-  const content = useRef(null);
+  const [{ scrollerProps, content, controls }] = useState(createScrolling);
   const [refreshing, refresh] = useBusyPress(onRefresh);
-
-  const reveal = useCallback((view) => {
-    view.measureLayout(content.current, (_left, top) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top - space.lg) }),
-    );
-  }, []);
 
   return (
     <ScrollView
-      ref={scroller}
+      {...scrollerProps}
       // Lets a keyboard scroll a page that holds no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+      refreshControl={
+        onRefresh ? <RefreshControl refreshing={refreshing} onRefresh={refresh} /> : undefined
+      }
       contentContainerStyle={styles.grow}
     >
       <View ref={content} collapsable={false} style={styles.grow}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <ScrollingContext value={controls}>{children}</ScrollingContext>
       </View>
     </ScrollView>
   );

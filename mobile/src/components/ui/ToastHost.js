@@ -1,9 +1,12 @@
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { columnWidth, radius, space, useTheme } from '../../theme';
 import Icon from './Icon';
+import { drawToast } from './showToast';
 import Tappable from './Tappable';
 import Text from './Text';
 import { TONE_ICONS } from './toneIcons';
@@ -16,9 +19,29 @@ const LAYOUTS = {
   ),
 };
 
-/** Where `showToast` draws. The app has one, after everything else. */
+const useHostIds = create(() => []);
+
+const changeHostIds = (change) => useHostIds.setState(change, true);
+
+/**
+ * Where `showToast` draws. The app has one, and so has each overlay, which would hide it. The last to
+ * open is in use, and a toast moves between them as they come and go.
+ */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
+  const id = useId();
+  const inUse = useHostIds((ids) => ids.at(-1) === id);
+
+  useEffect(() => {
+    changeHostIds((ids) => [...ids, id]);
+    return () => changeHostIds((ids) => ids.filter((other) => other !== id));
+  }, [id]);
+
+  useEffect(() => {
+    if (inUse) drawToast();
+  }, [inUse]);
+
+  if (!inUse) return null;
   return <Toast type="toned" config={LAYOUTS} topOffset={insets.top + space.md} />;
 }
 

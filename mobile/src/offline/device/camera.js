@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { failingAs, LocalFailure } from '../../utils/LocalFailure';
+import { discardShot } from './discardShot';
 
 const JPEG_QUALITY = 0.6;
 
@@ -13,7 +14,13 @@ const shotsIn = (result) => result?.assets ?? [];
 export async function shootWithCamera() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new LocalFailure('camera_denied');
-  return shotsIn(await failingAs('camera_failed', () => ImagePicker.launchCameraAsync()));
+  try {
+    return shotsIn(await ImagePicker.launchCameraAsync());
+  } catch (cause) {
+    // Before Android 10 the camera also asks for storage, and that can be refused too.
+    const denied = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw new LocalFailure(denied ? 'camera_denied' : 'camera_failed', { cause });
+  }
 }
 
 export async function chooseFromGallery(selectionLimit) {
@@ -22,7 +29,7 @@ export async function chooseFromGallery(selectionLimit) {
   return shotsIn(await failingAs('not_a_photo', choose));
 }
 
-/** The shots that Android kept when it killed the app behind the camera or the gallery. */
+/** The shots that Android kept when it closed the app behind the camera or the gallery. */
 export const shotsLeftBehind = async () => shotsIn(await ImagePicker.getPendingResultAsync());
 
 /**
@@ -41,5 +48,6 @@ export const shrink = ({ uri, width, height }) =>
     } finally {
       image.release();
       context.release();
+      await Promise.allSettled([discardShot(uri)]);
     }
   });

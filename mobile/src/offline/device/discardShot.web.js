@@ -1,0 +1,1 @@
+export const discardShot = async (uri) => URL.revokeObjectURL(uri);
