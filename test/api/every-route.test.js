@@ -4,6 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 
 import { callerOf, signInAs } from '../support/index.js';
+import { documentedRoutes } from './documented-routes.js';
 import { officeForThisFile } from './test-office.js';
 
 // Each file in routes/ exports `probes(world)`. It fills the `foreign` property as `insider`, with
@@ -34,13 +35,7 @@ for (const file of await readdir(new URL('routes', import.meta.url))) {
   }
 }
 
-const { paths } = await (await fetch(`${server.url}/docs-json`)).json();
-const routes = Object.entries(paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, operation]) => [
-    `${method.toUpperCase()} ${path.replace('/api', '')}`,
-    operation,
-  ]),
-);
+const routes = await documentedRoutes(server);
 
 function send(caller, route, { id, params = { id }, ...request } = {}) {
   const [method, pattern] = route.split(' ');

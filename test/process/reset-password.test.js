@@ -4,21 +4,21 @@ import path from 'node:path';
 import { LIMITS } from '@lanetend/rules';
 import { expect, test } from 'vitest';
 
-import { openOffice, outcomeOf, runLanetend, signInAs } from '../support/index.js';
-import { dataFolderForThisFile, serverForThisTest } from './data-folder.js';
+import { openOffice, outcomeOf, signInAs } from '../support/index.js';
+import {
+  dataFolderForThisFile,
+  expectRefusal,
+  lanetend,
+  serverForThisTest,
+} from './data-folder.js';
 
 const LONGER_THAN_A_SOCKET_PATH = '很长的文件夹名称'.repeat(8);
 const env = {
   LANETEND_DATA_DIR: path.join(await dataFolderForThisFile(), LONGER_THAN_A_SOCKET_PATH),
 };
 
-const reset = (account, settings = env) => runLanetend(['reset-password', account], settings).ended;
-
-async function newPasswordOf(account) {
-  const { code, output } = await reset(account);
-  expect(code, output).toBe(0);
-  return /: (\S+)\n$/.exec(output)[1];
-}
+const newPasswordOf = async (account) =>
+  /: (\S+)\n$/.exec(await lanetend(['reset-password', account], env))[1];
 
 test('it lets a locked-out admin in while the server runs', async () => {
   const server = await serverForThisTest(env);
@@ -30,14 +30,8 @@ test('it lets a locked-out admin in while the server runs', async () => {
 
   const leaver = await addPerson('field');
   await admin.patch(`/admin/users/${leaver.id}`, { active: false });
-  expect(await reset(leaver.account)).toEqual({
-    code: 1,
-    output: expect.stringContaining('is deactivated'),
-  });
-  expect(await reset('nobody')).toEqual({
-    code: 1,
-    output: 'No account has the name or phone number "nobody".\n',
-  });
+  await expectRefusal(['reset-password', leaver.account], env, 'is deactivated');
+  await expectRefusal(['reset-password', 'nobody'], env, 'No account has the name');
 
   const password = await newPasswordOf('138 0013 8000');
   expect(await outcomeOf(admin.get('/me'))).toBe('unauthenticated');
@@ -54,9 +48,6 @@ test('it opens the database itself after the server was killed', async () => {
 
 test('run on the wrong folder, it says so and makes nothing', async () => {
   const LANETEND_DATA_DIR = `${env.LANETEND_DATA_DIR}2`;
-  expect(await reset('founder', { LANETEND_DATA_DIR })).toEqual({
-    code: 1,
-    output: expect.stringContaining('No Lanetend data'),
-  });
+  await expectRefusal(['reset-password', 'founder'], { LANETEND_DATA_DIR }, 'No Lanetend data');
   expect(existsSync(LANETEND_DATA_DIR)).toBe(false);
 });

@@ -4,20 +4,18 @@ import { connect, createServer } from 'node:net';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { callerOf, openOffice, runLanetend, signInAs, uploadPhoto } from '../support/index.js';
-import { dataFolderForThisFile, serverForThisTest } from './data-folder.js';
+import { callerOf, openOffice, signInAs, uploadPhoto } from '../support/index.js';
+import { dataFolderForThisFile, expectRefusal, serverForThisTest } from './data-folder.js';
 
 const env = { LANETEND_DATA_DIR: await dataFolderForThisFile() };
 
-async function expectRefusalToStart(settings, words) {
-  const { code, output } = await runLanetend(['serve'], { ...env, ...settings }).ended;
-  expect(output.trim().split('\n')).toEqual([expect.stringContaining(words)]);
-  expect(code).toBe(1);
-}
+const expectRefusalToStart = (settings, words) =>
+  expectRefusal(['serve'], { ...env, ...settings }, words);
 
 test('a first start offers setup, logs no secret, stops cleanly and keeps everything', async () => {
   const first = await serverForThisTest(env);
   expect((await stat(env.LANETEND_DATA_DIR)).mode & 0o777).toBe(0o700);
+  expect(first.output()).toContain('Phones cannot reach this server');
   await fetch(`${first.url}/setup?code=${first.setupCode}`);
   const { admin, property } = await openOffice(first);
   const photo = await uploadPhoto(await signInAs(admin), property.id);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { reachAdvice } from '#backend/cli/reach-advice.js';
 import { readSettings } from '#backend/shared/config/settings.js';
 import { Clock } from '#backend/shared/time/clock.js';
 
@@ -24,6 +25,18 @@ test.each([
   ['LANETEND_BANK_PRIVATE_KEY_FILE', 'absent.pem', 'must name a readable file'],
 ])('%s=%s is refused', (name, value, message) => {
   expect(() => readSettings({ [name]: value })).toThrow(message);
+});
+
+const BEHIND_HTTPS = { LANETEND_PUBLIC_URL: 'https://office.example' };
+
+test.each([
+  ['127.0.0.1', {}, 'Set HOST=0.0.0.0'],
+  ['::1', {}, 'Phones cannot reach this server'],
+  ['0.0.0.0', {}, 'Without HTTPS'],
+  ['127.0.0.1', BEHIND_HTTPS, 'LANETEND_TRUST_PROXY'],
+  ['127.0.0.1', { ...BEHIND_HTTPS, LANETEND_TRUST_PROXY: 'loopback' }, 'sign in at https://office'],
+])('listening on %s with %o, start-up says "%s"', (address, env, words) => {
+  expect(reachAdvice(readSettings(env), { address, port: 3000 })).toContain(words);
 });
 
 test('the site’s day follows its time zone when the clocks change', () => {

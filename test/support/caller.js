@@ -2,7 +2,9 @@ const isRaw = (body) =>
   typeof body === 'string' || body instanceof FormData || body instanceof Uint8Array;
 
 async function readBody(response) {
-  if (response.headers.get('Content-Type')?.includes('json')) return response.json();
+  const type = response.headers.get('Content-Type') ?? '';
+  if (type.includes('json')) return response.json();
+  if (type.includes('event-stream')) return response.body.cancel();
   const bytes = Buffer.from(await response.arrayBuffer());
   return bytes.length > 0 ? bytes : null;
 }

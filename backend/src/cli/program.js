@@ -3,12 +3,16 @@ import { Command } from 'commander';
 import { OperatorError } from '../shared/config/operator-error.js';
 import { VERSION } from '../shared/config/package.js';
 import { isDiskFull } from '../shared/errors.js';
+import { backupCommand } from './backup.command.js';
 import { resetPasswordCommand } from './reset-password.command.js';
+import { restoreCommand } from './restore.command.js';
 import { serveCommand } from './serve.command.js';
 
 // prettier-ignore
 const COMMANDS = [
   serveCommand,
+  backupCommand,
+  restoreCommand,
   resetPasswordCommand,
 ];
 

@@ -5,9 +5,8 @@ import { OperatorError } from '../shared/config/operator-error.js';
 import { Operations } from '../shared/operations.js';
 import { TimedJobs } from '../shared/time/timed-jobs.js';
 import { offerOperations } from './operation-socket.js';
+import { EVERY_INTERFACE, reachAdvice } from './reach-advice.js';
 import { withApp } from './with-app.js';
-
-const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
 async function listen(app, { host, port }) {
   try {
@@ -37,6 +36,7 @@ export function serve(settings) {
       : await offerOperations(settings.dataDir, app.get(Operations));
     app.get(TimedJobs).start();
 
+    console.log(reachAdvice(settings, app.getHttpServer().address()));
     if (setupCode) {
       const link = `${settings.publicUrl ?? address}/setup?code=${setupCode}`;
       console.log(`Create the first account with this one-time link: ${link}`);

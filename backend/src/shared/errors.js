@@ -12,3 +12,9 @@ export const isDiskFull = (error) =>
 export const refusalIn = (error) =>
   causeChain(error).find((cause) => cause instanceof Refusal) ??
   (isDiskFull(error) ? new Refusal('disk_full') : undefined);
+
+/** The result of work on a file, or undefined if the file is not there. */
+export const unlessMissing = (work) =>
+  work.catch((error) => {
+    if (error.code !== 'ENOENT') throw error;
+  });

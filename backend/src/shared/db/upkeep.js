@@ -2,9 +2,14 @@ import { setImmediate as letRequestsRun } from 'node:timers/promises';
 
 import { HOUR, MINUTE, SECOND } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 
+import { Settings } from '../config/settings.js';
+import { embeddedDatabaseIn } from '../files/data-folder.js';
+import { Operations } from '../operations.js';
 import { TimedJobs } from '../time/timed-jobs.js';
 import { Database } from './database.js';
+import { copyLiveDatabase } from './live-copy.js';
 
 const TABLES = `select oid::regclass::text as name from pg_class
   where relkind = 'r' and relnamespace = 'public'::regnamespace`;
@@ -14,11 +19,15 @@ const GROWN_TABLES = `${TABLES} and pg_relation_size(oid) / 8192 > relpages * 1.
 
 /** The embedded database has no background workers, so these jobs do their work. */
 @Injectable()
-@Dependencies(Database, TimedJobs)
+@Dependencies(Settings, Database, TimedJobs, Operations)
 export class DatabaseUpkeep {
-  constructor(database, jobs) {
+  #checkpointOrCopy = pLimit(1);
+
+  constructor(settings, database, jobs, operations) {
+    this.folder = embeddedDatabaseIn(settings.dataDir);
     this.driver = database.driver;
     this.jobs = jobs;
+    this.operations = operations;
   }
 
   onModuleInit() {
@@ -26,8 +35,15 @@ export class DatabaseUpkeep {
     this.jobs.add({
       name: 'checkpoint',
       every: MINUTE,
-      run: () => this.driver.query('checkpoint'),
+      run: () => this.#checkpointOrCopy(() => this.driver.query('checkpoint')),
     });
+    this.operations.add('copy database', ({ target }, { signal }) =>
+      this.#checkpointOrCopy(copyLiveDatabase, this.driver, {
+        source: this.folder,
+        target,
+        signal,
+      }),
+    );
     this.jobs.add({
       name: 'analyse',
       every: 2 * SECOND,

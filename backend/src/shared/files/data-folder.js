@@ -1,10 +1,11 @@
-import { closeSync, existsSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync, statSync } from 'node:fs';
 import { chmod, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { tryLock } from 'fs-native-extensions';
 
 import { OperatorError } from '../config/operator-error.js';
+import { isDiskFull } from '../errors.js';
 
 export const PRIVATE_FOLDER = 0o700;
 export const PRIVATE_FILE = 0o600;
@@ -18,10 +19,20 @@ export class DataFolderInUse extends OperatorError {
   }
 }
 
-export const embeddedDatabaseIn = (folder) => path.join(folder, 'database');
+export const EMBEDDED_DATABASE = 'database';
+
+export const embeddedDatabaseIn = (folder) => path.join(folder, EMBEDDED_DATABASE);
+
+/** Root could open anyone's database, but would leave files that its owner cannot. */
+function requireOwner(folder) {
+  const database = embeddedDatabaseIn(folder);
+  if (!existsSync(database) || statSync(database).uid === process.getuid()) return;
+  throw new OperatorError(`The data in ${folder} belongs to another user. Run this as that user.`);
+}
 
 /** For commands that would otherwise make a new, empty installation when run in the wrong place. */
 export function requireInstallation({ dataDir, databaseUrl }) {
+  requireOwner(dataDir);
   if (databaseUrl || existsSync(embeddedDatabaseIn(dataDir))) return;
   throw new OperatorError(
     `No Lanetend data can be read in ${dataDir}. Check LANETEND_DATA_DIR, and run this as its owner.`,
@@ -30,21 +41,29 @@ export function requireInstallation({ dataDir, databaseUrl }) {
 
 /** Makes the folder if need be, and closes it to everyone but its owner. */
 export async function prepareDataFolder(folder) {
+  requireOwner(folder);
   try {
     await mkdir(folder, { recursive: true });
     await chmod(folder, PRIVATE_FOLDER);
   } catch (error) {
+    if (isDiskFull(error)) throw error;
     throw new OperatorError(
       `Cannot use ${folder} as the data folder (${error.code}). Check LANETEND_DATA_DIR.`,
     );
   }
 }
 
-/** Returns the function that unlocks. The system unlocks too, however the process ends. */
-export function lockDataFolder(folder) {
-  const descriptor = openSync(path.join(folder, 'lock'), 'a', PRIVATE_FILE);
+/** The function that unlocks, or null if the lock is held. It ends with the process at the latest. */
+export function takeLock(file) {
+  const descriptor = openSync(file, 'a', PRIVATE_FILE);
   const unlock = () => closeSync(descriptor);
   if (tryLock(descriptor)) return unlock;
   unlock();
-  throw new DataFolderInUse(folder);
+  return null;
+}
+
+export function lockDataFolder(folder) {
+  const unlock = takeLock(path.join(folder, 'lock'));
+  if (!unlock) throw new DataFolderInUse(folder);
+  return unlock;
 }

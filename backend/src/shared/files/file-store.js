@@ -1,39 +1,51 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DAY, HOUR } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Settings } from '../config/settings.js';
+import { Clock } from '../time/clock.js';
+import { TimedJobs } from '../time/timed-jobs.js';
 import { PRIVATE_FILE, PRIVATE_FOLDER } from './data-folder.js';
 import { moveIntoPlace, syncPath } from './durable.js';
+import { newFileKey } from './file-keys.js';
+import { UnconfirmedFiles } from './unconfirmed-files.js';
+
+const draftOf = (target) => `${target}.partial`;
 
 /**
  * Files in the data folder, which never change once stored. Store a file before the row that holds
- * its key and remove it after that row, both outside any transaction.
+ * its key, then `confirm` it, and remove it after that row, all outside any transaction.
  */
 @Injectable()
-@Dependencies(Settings)
+@Dependencies(Settings, Clock, TimedJobs)
 export class FileStore {
-  constructor(settings) {
+  constructor(settings, clock, jobs) {
     this.root = settings.dataDir;
+    this.unconfirmed = new UnconfirmedFiles(settings);
+    this.clock = clock;
+    this.jobs = jobs;
   }
 
-  /** Returns the new file's key, such as `photos/3f/3f2a…`, once a power cut cannot lose it. */
+  onModuleInit() {
+    return this.unconfirmed.prepare();
+  }
+
+  /** Returns the new file's key, once a power cut cannot lose it. */
   async store(area, bytes) {
-    const name = randomUUID();
-    const key = `${area}/${name.slice(0, 2)}/${name}`;
+    const key = newFileKey(area);
     const target = this.pathOf(key);
-    const draft = `${target}.partial`;
 
     if (await mkdir(path.dirname(target), { recursive: true, mode: PRIVATE_FOLDER })) {
       await Promise.all([syncPath(this.pathOf(area)), syncPath(this.root)]);
     }
     try {
-      await writeFile(draft, bytes, { mode: PRIVATE_FILE, flush: true });
-      await moveIntoPlace(draft, target);
+      await this.unconfirmed.mark(key);
+      await writeFile(draftOf(target), bytes, { mode: PRIVATE_FILE, flush: true });
+      await moveIntoPlace(draftOf(target), target);
     } catch (error) {
-      await rm(draft, { force: true });
+      await this.remove(key);
       throw error;
     }
     return key;
@@ -44,6 +56,26 @@ export class FileStore {
   }
 
   async remove(...keys) {
-    await Promise.all(keys.map((key) => rm(this.pathOf(key), { force: true })));
+    const targets = keys.map((key) => this.pathOf(key));
+    await Promise.all(
+      [...targets, ...targets.map(draftOf)].map((file) => rm(file, { force: true })),
+    );
+    await this.confirm(...keys);
+  }
+
+  async confirm(...keys) {
+    await Promise.all(keys.map((key) => this.unconfirmed.unmark(key)));
+  }
+
+  /** Clears away the area's files that a crash left with no row. `keysInUse(keys)` says which have one. */
+  sweepRegularly(area, keysInUse) {
+    const run = async () => {
+      const marked = await this.unconfirmed.markedBefore(this.clock.now() - DAY);
+      const keys = marked.filter((key) => key.startsWith(`${area}/`));
+      if (keys.length === 0) return;
+      const inUse = new Set(await keysInUse(keys));
+      for (const key of keys) await (inUse.has(key) ? this.confirm(key) : this.remove(key));
+    };
+    this.jobs.add({ name: `remove stray ${area}`, every: HOUR, run });
   }
 }

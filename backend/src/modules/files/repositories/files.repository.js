@@ -51,6 +51,11 @@ export class FilesRepository extends Repository {
       .where(and(anyOf(files.id, ids), notExists(uses)));
   }
 
+  async keysInUse(keys) {
+    const rows = await this.unscoped.select().from(files).where(anyOf(files.fileKey, keys));
+    return rows.map(({ fileKey }) => fileKey);
+  }
+
   removeUnnamed(before, limit) {
     const isAbandoned = lt(files.unnamedSince, before);
     const batch = this.unscoped

@@ -32,6 +32,7 @@ export class FilesService {
 
   onModuleInit() {
     this.jobs.add({ name: 'remove unnamed files', every: HOUR, run: () => this.#removeUnnamed() });
+    this.store.sweepRegularly('files', (keys) => this.files.keysInUse(keys));
   }
 
   async upload(actor, { propertyId, title }, bytes) {
@@ -49,6 +50,7 @@ export class FilesService {
       fileKey: await this.store.store('files', bytes),
       unnamedSince: this.clock.instant(),
     });
+    await this.store.confirm(file.fileKey);
     return toFileReply(file);
   }
 

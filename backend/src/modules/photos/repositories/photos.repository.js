@@ -57,6 +57,15 @@ export class PhotosRepository extends Repository {
       .returning();
   }
 
+  async keysInUse(keys) {
+    const { fileKey, thumbnailKey } = photos;
+    const rows = await this.unscoped
+      .select({ fileKey, thumbnailKey })
+      .from(photos)
+      .where(or(anyOf(fileKey, keys), anyOf(thumbnailKey, keys)));
+    return rows.flatMap(Object.values);
+  }
+
   removeUnnamed(uploadedBefore, limit) {
     const isAbandoned = and(isUnnamed, lt(photos.uploadedAt, uploadedBefore));
     const batch = this.unscoped

@@ -24,6 +24,7 @@ export class PhotosService {
 
   onModuleInit() {
     this.jobs.add({ name: 'remove unnamed photos', every: HOUR, run: () => this.#removeUnnamed() });
+    this.files.sweepRegularly('photos', (keys) => this.photos.keysInUse(keys));
   }
 
   async upload(actor, { id, propertyId, takenAt }, bytes) {
@@ -47,7 +48,8 @@ export class PhotosService {
       uploadedAt: this.clock.instant(),
     });
 
-    if (photo?.fileKey !== fileKey) await this.files.remove(fileKey, thumbnailKey);
+    if (photo?.fileKey === fileKey) await this.files.confirm(fileKey, thumbnailKey);
+    else await this.files.remove(fileKey, thumbnailKey);
     if (!photo) throw new Refusal('id_reused');
     return toPhotoReply(photo);
   }

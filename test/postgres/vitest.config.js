@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+import base from '../../vitest.config.js';
+
+export default defineConfig({
+  test: {
+    ...base.test,
+    include: ['test/{api,payments,postgres}/**/*.test.js'],
+    exclude: [],
+    globalSetup: 'test/postgres/global-setup.js',
+    reporters: ['default', ['json', { outputFile: 'reports/postgres.json' }]],
+  },
+});
