@@ -5,6 +5,7 @@ import { AdminModule } from './modules/admin/admin.module.js';
 import { ContractsModule } from './modules/contracts/contracts.module.js';
 import { EquipmentModule } from './modules/equipment/equipment.module.js';
 import { FilesModule } from './modules/files/files.module.js';
+import { ImportsModule } from './modules/imports/imports.module.js';
 import { InspectionRoundsModule } from './modules/inspections/inspections.module.js';
 import { OrdersModule } from './modules/orders/orders.module.js';
 import { PaymentsModule } from './modules/payments/payments.module.js';
@@ -20,6 +21,7 @@ const DOMAINS = [
   ContractsModule,
   EquipmentModule,
   FilesModule,
+  ImportsModule,
   InspectionRoundsModule,
   OrdersModule,
   PaymentsModule,

@@ -1,6 +1,8 @@
 export * from './access.js';
 export * from './contracts.js';
 export * from './fieldProblems.js';
+export * from './imports/columns.js';
+export * from './imports/problems.js';
 export * from './inspections.js';
 export * from './limits.js';
 export * from './money.js';
@@ -24,6 +26,7 @@ export * from './schemas/inspections.js';
 export * from './schemas/orders.js';
 export * from './schemas/payments.js';
 export * from './schemas/reports.js';
+export * from './staffWords.js';
 export * from './text.js';
 export * from './time.js';
 export * from './vocabulary.js';

@@ -34,6 +34,10 @@ export const LIMITS = {
   exportRows: 50_000,
   importRows: 20_000,
   importBytes: 10 * MB,
+  importUnpackedBytes: 50 * MB,
+  importTitleRows: 50,
+  importColumns: 200,
+  importProblems: 200,
   wrongGuesses: 10,
 };
 

@@ -15,6 +15,7 @@ export function probes({ foreign, insider }) {
     'POST /admin/properties': allowed({ body: { name: 'Elm Yard', code: 'ELM' }, status: 201 }),
     'PATCH /admin/properties/{id}': allowed({ id: foreign.id, body: {} }),
     'GET /admin/users': allowed(),
+    'GET /admin/users/{id}': allowed({ id: insider.id }),
     'POST /admin/users': allowed({ body: newcomer, status: 201 }),
     'PATCH /admin/users/{id}': allowed({ id: insider.id, body: {} }),
   };

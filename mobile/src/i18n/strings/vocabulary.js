@@ -1,34 +1,19 @@
-import { ORDER_WORDS } from '@lanetend/rules';
+import { ORDER_WORDS, STAFF_WORDS } from '@lanetend/rules';
 
 import { actionWords } from './orderActions';
 
 export default {
   zh: {
     ...ORDER_WORDS.zh,
+    ...STAFF_WORDS.zh,
     property: '项目',
     allProperties: '全部项目',
     overdue: '已超时',
     onHold: '已挂起',
     needsReview: '收款待核实',
     tab: { todo: '待办', orders: '工单', inspection: '巡检', more: '更多' },
-    trade: {
-      customer: '客户',
-      security: '安保',
-      landscaping: '绿化',
-      cleaning: '保洁',
-      equipment: '设备维修',
-      quality: '品质',
-    },
     action: actionWords('zh', 'name'),
     syncState: { local: '未提交', synced: '已提交', error: '提交失败' },
-    role: {
-      dispatcher: '调度员',
-      field: '一线员工',
-      steward: '管家',
-      quality: '品质专员',
-      manager: '项目经理',
-      admin: '管理员',
-    },
     outcome: { normal: '正常', abnormal: '异常' },
     abnormalType: {
       damaged: '损坏',
@@ -40,30 +25,15 @@ export default {
   },
   en: {
     ...ORDER_WORDS.en,
+    ...STAFF_WORDS.en,
     property: 'Property',
     allProperties: 'All properties',
     overdue: 'Overdue',
     onHold: 'On hold',
     needsReview: 'Needs review',
     tab: { todo: 'To-do', orders: 'Orders', inspection: 'Inspection', more: 'More' },
-    trade: {
-      customer: 'Customer',
-      security: 'Security',
-      landscaping: 'Landscaping',
-      cleaning: 'Cleaning',
-      equipment: 'Equipment',
-      quality: 'Quality',
-    },
     action: actionWords('en', 'name'),
     syncState: { local: 'Local', synced: 'Synced', error: 'Error' },
-    role: {
-      dispatcher: 'Dispatcher',
-      field: 'Field staff',
-      steward: 'Steward',
-      quality: 'Quality inspector',
-      manager: 'Manager',
-      admin: 'Administrator',
-    },
     outcome: { normal: 'Normal', abnormal: 'Abnormal' },
     abnormalType: {
       damaged: 'Damaged',

@@ -1,9 +1,9 @@
 import { LOCALES } from '@lanetend/rules';
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, eq, ne, or, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, ne, or, sql } from 'drizzle-orm';
 
 import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository.js';
-import { arrayParam } from '../../../shared/db/sql.js';
+import { arrayParam, containsText } from '../../../shared/db/sql.js';
 import { users } from '../schemas/accounts.schema.js';
 
 const { id, account, name, phone, roles, trades, propertyIds, theme, active } = users;
@@ -16,6 +16,12 @@ const USER = { ...COLLEAGUE, account, locale, theme, active, mustChangePassword 
 const NEXT_REVISION = sql`(select coalesce(max(revision), 0) + 1 from ${users})`;
 
 const worksIn = (scope) => and(active, sql`${propertyIds} && ${arrayParam(scope.propertyIds)}`);
+
+function matching(q) {
+  const folded = sql`lower(normalize(${name} || ' ' || ${account}, nfkc))`;
+  const digits = /^[\d\s+-]+$/.test(q) && q.replace(/\D/g, '');
+  return or(containsText(folded, q), digits ? containsText(users.phoneKey, digits) : undefined);
+}
 
 @Injectable()
 export class UsersRepository extends Repository {
@@ -47,8 +53,10 @@ export class UsersRepository extends Repository {
     return firstRow(this.#users({ id }).where(matches).limit(1));
   }
 
-  listAll() {
-    return this.#users().orderBy(users.accountKey);
+  /** The first `count`, or all, of those that match `q` and follow the account key `after`. */
+  listAll({ q, after }, count) {
+    const conditions = [q && matching(q), after && gt(users.accountKey, after)];
+    return this.#users().where(and(...conditions.filter(Boolean))).orderBy(users.accountKey).limit(count);
   }
 
   listColleagues(scope) {

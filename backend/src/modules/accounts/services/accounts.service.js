@@ -38,8 +38,8 @@ export class AccountsService {
     this.accessChanged = accessChanged;
   }
 
-  listAll() {
-    return this.users.listAll();
+  listAll({ q, afterAccount }, count) {
+    return this.users.listAll({ q, after: afterAccount && signInKey(afterAccount) }, count);
   }
 
   find(id) {

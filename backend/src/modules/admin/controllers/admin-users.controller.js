@@ -1,10 +1,11 @@
 import { userInput, userPatch } from '@lanetend/rules';
-import { Bind, Body, Controller, Dependencies, Get, Patch, Post } from '@nestjs/common';
+import { Bind, Body, Controller, Dependencies, Get, Patch, Post, Query } from '@nestjs/common';
 
 import { Actor, PathId } from '../../../shared/http/decorators.js';
 import { Documented } from '../../../shared/http/openapi.js';
-import { listOf } from '../../../shared/http/paging.js';
+import { pageOf } from '../../../shared/http/paging.js';
 import { userReply } from '../../accounts/dto/accounts.dto.js';
+import { accountsQuery } from '../dto/admin.dto.js';
 import { AdminUsersService } from '../services/admin-users.service.js';
 
 @Controller('admin/users')
@@ -15,10 +16,17 @@ export class AdminUsersController {
   }
 
   @Get()
-  @Documented('List every account of the installation', listOf(userReply))
-  @Bind(Actor())
-  list(actor) {
-    return this.users.list(actor);
+  @Documented('List or search the accounts of the whole installation', pageOf(userReply))
+  @Bind(Actor(), Query({ schema: accountsQuery }))
+  list(actor, query) {
+    return this.users.list(actor, query);
+  }
+
+  @Get(':id')
+  @Documented('Read an account', userReply)
+  @Bind(Actor(), PathId())
+  read(actor, id) {
+    return this.users.read(actor, id);
   }
 
   @Post()

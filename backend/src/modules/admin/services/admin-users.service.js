@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
-import { requireDuty } from '../../../shared/access.js';
+import { found, requireDuty } from '../../../shared/access.js';
+import { toPage } from '../../../shared/http/paging.js';
 import { PasswordHasher } from '../../../shared/password-hasher.js';
 import { AccountsService } from '../../accounts/services/accounts.service.js';
 
@@ -12,9 +13,15 @@ export class AdminUsersService {
     this.accounts = accounts;
   }
 
-  async list(actor) {
+  async list(actor, { q, cursor, limit }) {
     requireDuty(actor, 'administer');
-    return { items: await this.accounts.listAll() };
+    const rows = await this.accounts.listAll({ q, afterAccount: cursor?.[0] }, limit && limit + 1);
+    return toPage(rows, limit ?? rows.length, ({ account }) => [account]);
+  }
+
+  async read(actor, id) {
+    requireDuty(actor, 'administer');
+    return found(await this.accounts.find(id));
   }
 
   async add(actor, input) {
