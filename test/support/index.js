@@ -2,6 +2,7 @@ export * from './caller.js';
 export * from './contracts.js';
 export * from './documents.js';
 export * from './equipment.js';
+export * from './imports.js';
 export * from './inspections.js';
 export * from './office.js';
 export * from './orders.js';

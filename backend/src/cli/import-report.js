@@ -8,7 +8,12 @@ const problemLine = ({ row, column, value, message }) =>
   `Row ${row}, column ${column}${value ? ` (“${value}”)` : ''}: ${message}`;
 
 export const refusalText = ({ message, problems = [], problemCount }) =>
-  lines(message, ...problems.map(problemLine), problemCount > problems.length && `These are the first ${problems.length} of ${problemCount} problems.`);
+  lines(
+    message,
+    ...problems.map(problemLine),
+    problemCount > problems.length &&
+      `These are the first ${problems.length} of ${problemCount} problems.`,
+  );
 
 export const summaryOf = ({ added, updated, unchanged, ignoredColumns }) =>
   lines(
@@ -20,6 +25,9 @@ export const summaryOf = ({ added, updated, unchanged, ignoredColumns }) =>
 export function passwordTable(passwords) {
   const fields = ['account', 'password', 'name'];
   const data = passwords.map((entry) => fields.map((field) => printable(entry[field])));
-  const table = Papa.unparse({ fields, data }, { delimiter: '\t', newline: '\n', escapeFormulae: true });
+  const table = Papa.unparse(
+    { fields, data },
+    { delimiter: '\t', newline: '\n', escapeFormulae: true },
+  );
   return `One-time passwords, shown only now:\n${table}`;
 }

@@ -4,6 +4,7 @@ import { OperatorError } from '../shared/config/operator-error.js';
 import { VERSION } from '../shared/config/package.js';
 import { isDiskFull } from '../shared/errors.js';
 import { backupCommand } from './backup.command.js';
+import { importCommand, templateCommand } from './import.command.js';
 import { resetPasswordCommand } from './reset-password.command.js';
 import { restoreCommand } from './restore.command.js';
 import { serveCommand } from './serve.command.js';
@@ -13,6 +14,8 @@ const COMMANDS = [
   serveCommand,
   backupCommand,
   restoreCommand,
+  importCommand,
+  templateCommand,
   resetPasswordCommand,
 ];
 

@@ -4,15 +4,27 @@ import { callApi, isList, namesId } from './http';
 
 const pathOf = (records, id) => `/admin/${records}${id ? `/${encodeURIComponent(id)}` : ''}`;
 
-const lister = (records) => ({ caller, ...query }) =>
-  callApi({ caller, path: pathOf(records), query, expect: isList });
+const lister =
+  (records) =>
+  ({ caller, ...query }) =>
+    callApi({ caller, path: pathOf(records), query, expect: isList });
 
-const reader = (records) => ({ caller, id }) =>
-  callApi({ caller, path: pathOf(records, id), expect: namesId(id) });
+const reader =
+  (records) =>
+  ({ caller, id }) =>
+    callApi({ caller, path: pathOf(records, id), expect: namesId(id) });
 
 /** Changes the record with `id`, or with none adds one. */
-const saver = (records) => ({ caller, id, input }) =>
-  callApi({ caller, method: id ? 'patch' : 'post', path: pathOf(records, id), body: input, expect: (reply) => reply.id });
+const saver =
+  (records) =>
+  ({ caller, id, input }) =>
+    callApi({
+      caller,
+      method: id ? 'patch' : 'post',
+      path: pathOf(records, id),
+      body: input,
+      expect: (reply) => reply.id,
+    });
 
 export const listAllProperties = lister('properties');
 export const saveProperty = saver('properties');

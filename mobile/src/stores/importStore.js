@@ -27,7 +27,8 @@ export async function pickAndImport(options) {
 
   const workspace = currentWorkspace();
   const show = (state) =>
-    workspace === currentWorkspace() && useImport.setState({ ...IDLE, fileName: asset.name, ...state });
+    workspace === currentWorkspace() &&
+    useImport.setState({ ...IDLE, fileName: asset.name, ...state });
   try {
     if (asset.size > LIMITS.importBytes) {
       throw new Refusal('too_large', { values: { limit: formatFileSize(LIMITS.importBytes) } });

@@ -8,7 +8,15 @@ const anyOf = (scope) =>
     `可填多个：${Object.values(STAFF_WORDS.zh[scope]).join('、')}`,
   );
 
-const PROPERTY_HEADINGS = ['项目编码', '项目编号', 'Property code', 'Property codes', '所属项目', '项目名称', 'Property name'];
+const PROPERTY_HEADINGS = [
+  '项目编码',
+  '项目编号',
+  'Property code',
+  'Property codes',
+  '所属项目',
+  '项目名称',
+  'Property name',
+];
 
 /**
  * The columns of each kind of sheet. `aliases` are other headings that offices use. Where a sheet
@@ -31,7 +39,10 @@ export const IMPORT_COLUMNS = {
     account: {
       heading: words('Account', '账号'),
       aliases: ['帐号', '登录账号', '用户名', 'Account name', 'Username', 'Login'],
-      guide: words('What they sign in with: a name, staff number or phone number', '用于登录，可以用拼音、工号或手机号'),
+      guide: words(
+        'What they sign in with: a name, staff number or phone number',
+        '用于登录，可以用拼音、工号或手机号',
+      ),
     },
     name: {
       heading: words('Name', '姓名'),
@@ -45,7 +56,12 @@ export const IMPORT_COLUMNS = {
       optional: true,
     },
     roles: { heading: words('Roles', '角色'), aliases: ['Role'], guide: anyOf('role') },
-    trades: { heading: words('Trades', '工种'), aliases: ['Trade'], guide: anyOf('trade'), optional: true },
+    trades: {
+      heading: words('Trades', '工种'),
+      aliases: ['Trade'],
+      guide: anyOf('trade'),
+      optional: true,
+    },
     properties: {
       heading: words('Properties', '项目'),
       aliases: ['Property', ...PROPERTY_HEADINGS],
@@ -84,7 +100,14 @@ export const IMPORT_KINDS = Object.keys(IMPORT_COLUMNS);
 export const STAFF_ALIASES = {
   role: { 调度: 'dispatcher', 一线: 'field', 品质: 'quality', 经理: 'manager' },
   trade: {
-    客服: 'customer', 保安: 'security', 秩序: 'security', 清洁: 'cleaning', 设备: 'equipment', 维修: 'equipment', 工程: 'equipment',
-    Maintenance: 'equipment', 'Equipment maintenance': 'equipment',
+    客服: 'customer',
+    保安: 'security',
+    秩序: 'security',
+    清洁: 'cleaning',
+    设备: 'equipment',
+    维修: 'equipment',
+    工程: 'equipment',
+    Maintenance: 'equipment',
+    'Equipment maintenance': 'equipment',
   },
 };

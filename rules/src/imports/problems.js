@@ -24,7 +24,10 @@ export const CELL_PROBLEMS = {
     en: 'The account {account} already signs in with this.',
     zh: '已被账号 {account} 使用。',
   },
-  keep_admin: { en: 'This account must keep the Administrator role.', zh: '这个账号必须保留管理员角色。' },
+  keep_admin: {
+    en: 'This account must keep the Administrator role.',
+    zh: '这个账号必须保留管理员角色。',
+  },
   rounded_number: {
     en: 'The spreadsheet has dropped digits of this number. Format the column as text and type it again.',
     zh: '表格软件省略了这个号码的部分数字，请把该列设为文本后重新填写。',

@@ -15,6 +15,16 @@ import { StaffImporter } from './services/staff.importer.js';
 @Module({
   imports: [AccountsModule],
   controllers: [ImportsController],
-  providers: [AdminImportService, BulkRepository, EquipmentImporter, ImportOperations, ImportService, InstallationRepository, PasswordIssuer, PropertiesImporter, StaffImporter],
+  providers: [
+    AdminImportService,
+    BulkRepository,
+    EquipmentImporter,
+    ImportOperations,
+    ImportService,
+    InstallationRepository,
+    PasswordIssuer,
+    PropertiesImporter,
+    StaffImporter,
+  ],
 })
 export class ImportsModule {}

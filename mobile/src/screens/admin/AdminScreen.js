@@ -25,7 +25,14 @@ export default function AdminScreen({ navigation }) {
       {GROUPS.map((links) => (
         <RowGroup key={links[0].screen}>
           {links.map(({ words, icon, screen }) => (
-            <LinkRow key={screen} testID={`admin-${words}`} icon={icon} label={t(`admin.${words}.title`)} hint={t(`admin.${words}.hint`)} onPress={() => navigation.navigate(screen)} />
+            <LinkRow
+              key={screen}
+              testID={`admin-${words}`}
+              icon={icon}
+              label={t(`admin.${words}.title`)}
+              hint={t(`admin.${words}.hint`)}
+              onPress={() => navigation.navigate(screen)}
+            />
           ))}
         </RowGroup>
       ))}

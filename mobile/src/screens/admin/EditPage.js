@@ -13,7 +13,9 @@ export default function EditPage({ words, fetchRecord, editor: Editor }) {
   const navigation = useNavigation();
   const id = useRoute().params?.id;
   const query = useRequest(fetchRecord, { id }, { enabled: Boolean(id), gcTime: 0 });
-  const header = <ScreenHeader title={t(`${words}.${id ? 'edit' : 'add'}`)} onBack={navigation.goBack} />;
+  const header = (
+    <ScreenHeader title={t(`${words}.${id ? 'edit' : 'add'}`)} onBack={navigation.goBack} />
+  );
 
   if (!id || query.data) return <Editor saved={query.data} header={header} />;
   return (

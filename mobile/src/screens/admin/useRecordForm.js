@@ -16,8 +16,12 @@ export default function useRecordForm({ saved, blank, save, onSaved, ...options 
   return useSchemaForm({
     defaultValues,
     async onSubmit(input, values) {
-      const isWanted = ([name]) => !saved || JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]);
-      const { name } = await administer(save, { id: saved?.id, input: Object.fromEntries(Object.entries(input).filter(isWanted)) });
+      const isWanted = ([name]) =>
+        !saved || JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]);
+      const { name } = await administer(save, {
+        id: saved?.id,
+        input: Object.fromEntries(Object.entries(input).filter(isWanted)),
+      });
       showToast({ title: t('admin.saved', { name }) });
       onSaved();
     },

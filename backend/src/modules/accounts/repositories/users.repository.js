@@ -56,7 +56,10 @@ export class UsersRepository extends Repository {
   /** The first `count`, or all, of those that match `q` and follow the account key `after`. */
   listAll({ q, after }, count) {
     const conditions = [q && matching(q), after && gt(users.accountKey, after)];
-    return this.#users().where(and(...conditions.filter(Boolean))).orderBy(users.accountKey).limit(count);
+    return this.#users()
+      .where(and(...conditions.filter(Boolean)))
+      .orderBy(users.accountKey)
+      .limit(count);
   }
 
   listColleagues(scope) {

@@ -6,7 +6,10 @@ import { uploadForm } from '../../../shared/http/uploads.js';
 export const importKind = field.choice(IMPORT_KINDS);
 
 export const importForm = uploadForm({
-  renewPasswords: z.stringbool().optional().describe('Listed staff who have not yet chosen a password get a new one-time password'),
+  renewPasswords: z
+    .stringbool()
+    .optional()
+    .describe('Listed staff who have not yet chosen a password get a new one-time password'),
 });
 
 export const importReply = z.object({
@@ -15,7 +18,14 @@ export const importReply = z.object({
   unchanged: z.int(),
   ignoredColumns: z.array(z.string()),
   passwords: z
-    .array(z.object({ account: z.string(), name: z.string(), phone: z.string().nullable(), password: z.string() }))
+    .array(
+      z.object({
+        account: z.string(),
+        name: z.string(),
+        phone: z.string().nullable(),
+        password: z.string(),
+      }),
+    )
     .describe('One-time passwords, which are given only here'),
   passwordWorkbook: z.base64().nullable().describe('The same as an xlsx file'),
 });

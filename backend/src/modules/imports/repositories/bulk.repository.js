@@ -24,7 +24,10 @@ export class BulkRepository extends Repository {
 
   /** The ids of everyone who is signed in somewhere or holds an order. */
   async engagedUserIds() {
-    const signedIn = this.unscoped.select({ id: signIns.userId }).from(signIns).where(isNull(signIns.endedAt));
+    const signedIn = this.unscoped
+      .select({ id: signIns.userId })
+      .from(signIns)
+      .where(isNull(signIns.endedAt));
     const holding = this.unscoped
       .select({ id: orders.assigneeId })
       .from(orders)
@@ -46,12 +49,19 @@ export class BulkRepository extends Repository {
   }
 
   saveEquipment(changes) {
-    return this.#save(equipment, changes, (record) => ({ id: record.id, ...toEquipmentRow(record) }));
+    return this.#save(equipment, changes, (record) => ({
+      id: record.id,
+      ...toEquipmentRow(record),
+    }));
   }
 
   async #save(table, { added = [], updated = [] }, toRow) {
-    await this.#inBatches(table, added.map(toRow), (columns, given) =>
-      sql`insert into ${table} (${commas(columns.map(({ name }) => name))}) select * from ${given}`);
+    await this.#inBatches(
+      table,
+      added.map(toRow),
+      (columns, given) =>
+        sql`insert into ${table} (${commas(columns.map(({ name }) => name))}) select * from ${given}`,
+    );
     await this.#inBatches(table, updated.map(toRow), (columns, given) => {
       const settings = columns.map(({ name, key }) => sql`${name} = given.${key}`);
       return sql`update ${table} set ${commas(settings)} from ${given} where ${table.id} = given.id`;

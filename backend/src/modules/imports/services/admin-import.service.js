@@ -19,14 +19,18 @@ export class AdminImportService {
   }
 
   onModuleInit() {
-    this.notices.subscribe(PROGRESS, ({ userId, progress }) => this.#progressByUser.set(userId, progress));
+    this.notices.subscribe(PROGRESS, ({ userId, progress }) =>
+      this.#progressByUser.set(userId, progress),
+    );
   }
 
   async run(actor, job) {
     requireDuty(actor, 'administer');
     const onProgress = (progress) => this.notices.publish(PROGRESS, { userId: actor.id, progress });
     // A failure to clear the progress must not cost the reply, which has the passwords.
-    return this.imports.run({ ...job, actor, onProgress }).finally(() => Promise.allSettled([onProgress(null)]));
+    return this.imports
+      .run({ ...job, actor, onProgress })
+      .finally(() => Promise.allSettled([onProgress(null)]));
   }
 
   progressOf(actor) {

@@ -9,7 +9,9 @@ import { PropertyFinder } from './property-finder.js';
 const nameKey = ({ propertyId, name }) => `${propertyId}\0${foldText(name)}`;
 const placeKey = (record) => `${nameKey(record)}\0${foldText(record.location ?? '')}`;
 
-const scopeOfAll = (records) => ({ propertyIds: [...new Set(records.map(({ propertyId }) => propertyId))] });
+const scopeOfAll = (records) => ({
+  propertyIds: [...new Set(records.map(({ propertyId }) => propertyId))],
+});
 
 /** By name, the record that alone has it; null for a name that several share. */
 function soleBearers(records) {

@@ -12,7 +12,14 @@ import { StaffImporter } from './staff.importer.js';
 
 /** Imports all of a file's rows or none. Callers check who is asking. */
 @Injectable()
-@Dependencies(Database, InstallationRepository, PasswordIssuer, PropertiesImporter, StaffImporter, EquipmentImporter)
+@Dependencies(
+  Database,
+  InstallationRepository,
+  PasswordIssuer,
+  PropertiesImporter,
+  StaffImporter,
+  EquipmentImporter,
+)
 export class ImportService {
   /** Reading a full workbook takes hundreds of megabytes. */
   #oneAtATime = pLimit(1);

@@ -19,7 +19,12 @@ export class PasswordIssuer {
   /** One-time `passwords` for these accounts, a `workbook` of them, and `hashes` by account key. */
   async issue(users, { locale, onProgress, signal }) {
     const hashes = new Map();
-    const passwords = users.map(({ account, name, phone }) => ({ account, name, phone, password: oneTimePassword() }));
+    const passwords = users.map(({ account, name, phone }) => ({
+      account,
+      name,
+      phone,
+      password: oneTimePassword(),
+    }));
 
     const hash = async ({ accountKey }, index) => {
       signal.throwIfAborted();

@@ -31,7 +31,8 @@ export class Plan {
   put(stored, fields, blank) {
     const record = { ...(stored ?? { id: randomUUID(), ...blank }), ...fields };
     if (!stored) this.added.push(record);
-    else if (Object.keys(fields).every((key) => isSame(fields[key], stored[key]))) this.unchanged += 1;
+    else if (Object.keys(fields).every((key) => isSame(fields[key], stored[key])))
+      this.unchanged += 1;
     else this.updated.push(record);
     return record;
   }

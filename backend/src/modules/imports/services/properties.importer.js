@@ -20,7 +20,9 @@ export class PropertiesImporter {
 
   async plan(records) {
     const plan = new Plan();
-    const stored = new Map((await this.properties.listAll()).map((each) => [foldText(each.code), each]));
+    const stored = new Map(
+      (await this.properties.listAll()).map((each) => [foldText(each.code), each]),
+    );
     for (const { row, code, name } of records.filter(({ code }) => code)) {
       plan.claim(foldText(code), { row, column: 'code', value: code });
       plan.put(stored.get(foldText(code)), { name }, { code });
@@ -29,7 +31,9 @@ export class PropertiesImporter {
   }
 
   async save(plan, { actor }) {
-    await this.properties.lock({ propertyIds: idsOf(plan.updated).concat(actor?.propertyIds ?? []) });
+    await this.properties.lock({
+      propertyIds: idsOf(plan.updated).concat(actor?.propertyIds ?? []),
+    });
     await this.bulk.saveProperties(plan);
     if (actor && plan.added.length > 0) await this.accounts.assign(actor.id, idsOf(plan.added));
   }

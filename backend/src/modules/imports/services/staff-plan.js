@@ -21,7 +21,9 @@ export class StaffPlan extends Plan {
     const finder = new PropertyFinder(properties, this);
 
     for (const { properties: value, ...record } of records) {
-      const propertyIds = value ? finder.idsIn({ row: record.row, column: 'properties', value }) : [];
+      const propertyIds = value
+        ? finder.idsIn({ row: record.row, column: 'properties', value })
+        : [];
       if (record.account) this.#take({ ...record, propertyIds }, renewPasswords);
     }
     this.#keepAnAdminAmong(actor ? users.filter(({ id }) => id === actor.id) : users);
@@ -31,13 +33,17 @@ export class StaffPlan extends Plan {
     const holder = this.#holders.get(accountKey);
     const before = holder?.accountKey === accountKey ? holder : null;
     this.#reserve(accountKey, before, { row, column: 'account', value: account });
-    if (fields.phoneKey) this.#reserve(fields.phoneKey, before, { row, column: 'phone', value: fields.phone });
+    if (fields.phoneKey)
+      this.#reserve(fields.phoneKey, before, { row, column: 'phone', value: fields.phone });
 
     const user = this.put(before, fields, { ...BLANK, account, accountKey });
     const renews = renewPasswords && before?.active && before.mustChangePassword;
     if (renews) this.renewed.push(user);
     if (renews || !before) this.passwordsFor.push(user);
-    if (before && !(isSame(user.roles, before.roles) && isSame(user.propertyIds, before.propertyIds))) {
+    if (
+      before &&
+      !(isSame(user.roles, before.roles) && isSame(user.propertyIds, before.propertyIds))
+    ) {
       this.accessChanges.push({ row, user, before });
     }
   }

@@ -1,4 +1,12 @@
-import { equipmentInput, foldText, LOCALES, propertyInput, STAFF_ALIASES, STAFF_WORDS, userInput } from '@lanetend/rules';
+import {
+  equipmentInput,
+  foldText,
+  LOCALES,
+  propertyInput,
+  STAFF_ALIASES,
+  STAFF_WORDS,
+  userInput,
+} from '@lanetend/rules';
 
 import { phoneKey, signInKey } from '../../accounts/services/sign-in-keys.js';
 import { CellProblem, identifierOf, oneLine, splitList } from './cells.js';
@@ -21,7 +29,10 @@ function required(value) {
 function vocabularyReader(scope) {
   const meanings = new Map(
     LOCALES.flatMap((locale) => Object.entries(STAFF_WORDS[locale][scope]))
-      .flatMap(([value, word]) => [[value, value], [word, value]])
+      .flatMap(([value, word]) => [
+        [value, value],
+        [word, value],
+      ])
       .concat(Object.entries(STAFF_ALIASES[scope]))
       .map(([word, value]) => [foldText(word), value]),
   );

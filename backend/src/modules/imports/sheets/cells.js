@@ -12,7 +12,11 @@ export class CellProblem {
 export const textOf = (cell) =>
   cell instanceof Date
     ? (cell.toJSON() ?? '?').slice(0, 10)
-    : String(cell ?? '').replace(UNSEEN, '').replaceAll('\u00A0', ' ').normalize().trim();
+    : String(cell ?? '')
+        .replace(UNSEEN, '')
+        .replaceAll('\u00A0', ' ')
+        .normalize()
+        .trim();
 
 export const isBlank = (cell) => cell == null || cell === '' || textOf(cell) === '';
 
@@ -49,4 +53,5 @@ export function splitList(text, isKnown) {
 
 /** 0 → `A`, 26 → `AA` */
 export const columnLetters = (place) =>
-  (place < 26 ? '' : columnLetters(Math.floor(place / 26) - 1)) + String.fromCharCode(65 + (place % 26));
+  (place < 26 ? '' : columnLetters(Math.floor(place / 26) - 1)) +
+  String.fromCharCode(65 + (place % 26));

@@ -8,7 +8,9 @@ const headingKey = (cell) =>
 function placesIn(keys, kind) {
   const found = {};
   for (const [name, { heading, aliases, optional }] of Object.entries(IMPORT_COLUMNS[kind])) {
-    const best = [heading.zh, heading.en, ...aliases].map(headingKey).find((key) => keys.includes(key));
+    const best = [heading.zh, heading.en, ...aliases]
+      .map(headingKey)
+      .find((key) => keys.includes(key));
     if (best) found[name] = keys.flatMap((key, place) => (key === best ? [place] : []));
     else if (!optional) return {};
   }
@@ -45,7 +47,10 @@ export function chooseTable(tables, kind, locale) {
   const filled = fitting.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) throw new Refusal('sheet_empty');
   if (filled.length > 1) {
-    const sheets = listed(filled.map(({ name }) => name), locale);
+    const sheets = listed(
+      filled.map(({ name }) => name),
+      locale,
+    );
     throw new Refusal('sheet_several', { values: { sheets } });
   }
 
@@ -55,7 +60,9 @@ export function chooseTable(tables, kind, locale) {
     if (another) throw new Refusal('sheet_heading_twice', { values: { heading } });
   }
   if (table.rows.length > LIMITS.importRows) {
-    throw new Refusal('sheet_too_long', { values: { limit: LIMITS.importRows.toLocaleString('en') } });
+    throw new Refusal('sheet_too_long', {
+      values: { limit: LIMITS.importRows.toLocaleString('en') },
+    });
   }
   return table;
 }

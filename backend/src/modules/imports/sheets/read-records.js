@@ -24,7 +24,12 @@ function misalignment({ cells, hasOpenQuote }, headings) {
   const place = hasOpenQuote
     ? cells.findIndex((cell, at) => cell.includes('"') || at === cells.length - 1)
     : cells.findIndex((cell, at) => at >= headings.cells.length && !isBlank(cell));
-  return place >= 0 && { column: columnLetters(place), problem: hasOpenQuote ? 'open_quote' : 'stray_cell' };
+  return (
+    place >= 0 && {
+      column: columnLetters(place),
+      problem: hasOpenQuote ? 'open_quote' : 'stray_cell',
+    }
+  );
 }
 
 function readCell(cell, { kind, column, locale }) {
@@ -58,7 +63,8 @@ export async function readRecords({ bytes, kind, locale }) {
   }
 
   // Sheets that were pasted together, or laid out for printing, repeat their headings.
-  const isHeadings = ({ cells }) => places.every(([, place]) => oneLine(textOf(cells[place])) === titles[place]);
+  const isHeadings = ({ cells }) =>
+    places.every(([, place]) => oneLine(textOf(cells[place])) === titles[place]);
 
   for (const row of rows) {
     const slip = misalignment(row, headings);
@@ -70,6 +76,8 @@ export async function readRecords({ bytes, kind, locale }) {
     records,
     problems,
     headings: Object.fromEntries(places.map(([column, place]) => [column, titles[place]])),
-    ignoredColumns: titles.filter((title, at) => title && places.every(([, place]) => place !== at)),
+    ignoredColumns: titles.filter(
+      (title, at) => title && places.every(([, place]) => place !== at),
+    ),
   };
 }

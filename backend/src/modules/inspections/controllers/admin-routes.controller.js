@@ -4,7 +4,7 @@ import { Bind, Body, Controller, Dependencies, Get, Patch, Post, Query } from '@
 import { Actor, PathId } from '../../../shared/http/decorators.js';
 import { Documented } from '../../../shared/http/openapi.js';
 import { listOf } from '../../../shared/http/paging.js';
-import { propertyQuery, routeReply } from '../dto/inspections.dto.js';
+import { namedRouteReply, propertyQuery, routeReply } from '../dto/inspections.dto.js';
 import { RoutesService } from '../services/routes.service.js';
 
 @Controller('admin/routes')
@@ -19,6 +19,13 @@ export class AdminRoutesController {
   @Bind(Actor(), Query({ schema: propertyQuery }))
   list(actor, query) {
     return this.routes.list(actor, query);
+  }
+
+  @Get(':id')
+  @Documented('Read an inspection route, with the names of its equipment', namedRouteReply)
+  @Bind(Actor(), PathId())
+  read(actor, id) {
+    return this.routes.read(actor, id);
   }
 
   @Post()

@@ -35,6 +35,10 @@ export const routeReply = z
   })
   .meta({ id: 'InspectionRoute' });
 
+export const namedRouteReply = routeReply.extend({
+  items: z.array(itemReply.extend({ equipmentName: z.string().nullable() })),
+});
+
 const resultReply = z
   .object({
     id: field.id,

@@ -15,9 +15,9 @@ export class RouteItemsService {
 
   /** The items of a `routeInput` as they are stored. Their equipment must be the property's. */
   async forRoute(input) {
-    const locations = await this.#locationsOf(input);
+    const linked = await this.#equipmentOf(input);
     return input.items.map(({ name, equipmentId = null }, index) => {
-      if (equipmentId && !locations.has(equipmentId)) {
+      if (equipmentId && !linked.has(equipmentId)) {
         throw Refusal.ofField(`items.${index}.equipmentId`, 'unknown_record', 'not_found');
       }
       return { id: randomUUID(), name, equipmentId };
@@ -26,16 +26,24 @@ export class RouteItemsService {
 
   /** A task's copy also says where the equipment is, so that an order can be raised offline. */
   async forTask(route) {
-    const locations = await this.#locationsOf(route);
+    const linked = await this.#equipmentOf(route);
     return route.items.map((item) => ({
       ...item,
-      equipmentLocation: locations.get(item.equipmentId) ?? null,
+      equipmentLocation: linked.get(item.equipmentId)?.location ?? null,
     }));
   }
 
-  async #locationsOf({ propertyId, items }) {
+  async withEquipmentNames(route) {
+    const linked = await this.#equipmentOf(route);
+    return route.items.map((item) => ({
+      ...item,
+      equipmentName: linked.get(item.equipmentId)?.name ?? null,
+    }));
+  }
+
+  async #equipmentOf({ propertyId, items }) {
     const ids = items.map(({ equipmentId }) => equipmentId).filter(Boolean);
     const records = ids.length > 0 ? await this.equipment.findAll(scopeOf(propertyId), ids) : [];
-    return new Map(records.map(({ id, location }) => [id, location]));
+    return new Map(records.map((record) => [record.id, record]));
   }
 }

@@ -51,6 +51,12 @@ export class RoutesService {
     return { items: (await this.routes.list(scope)).map(toReply) };
   }
 
+  async read(actor, id) {
+    const route = toReply(found(await this.routes.find(actor, id)));
+    requireDuty(actor, 'administer');
+    return { ...route, items: await this.items.withEquipmentNames(route) };
+  }
+
   add(actor, input) {
     const scope = narrowScope(actor, input.propertyId);
     requireDuty(actor, 'administer');

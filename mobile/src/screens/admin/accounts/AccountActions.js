@@ -25,12 +25,30 @@ export default function AccountActions({ person: { id, name, active } }) {
   return (
     <>
       <RowGroup>
-        {active && <LinkRow icon="lock-reset" label={wording('label', 'reset')} onPress={() => setAsking('reset')} />}
-        <LinkRow icon={active ? 'account-off-outline' : 'account-check-outline'} color={active ? 'danger' : undefined} label={wording('label', turn)} onPress={() => setAsking(turn)} />
+        {active && (
+          <LinkRow
+            icon="lock-reset"
+            label={wording('label', 'reset')}
+            onPress={() => setAsking('reset')}
+          />
+        )}
+        <LinkRow
+          icon={active ? 'account-off-outline' : 'account-check-outline'}
+          color={active ? 'danger' : undefined}
+          label={wording('label', turn)}
+          onPress={() => setAsking(turn)}
+        />
       </RowGroup>
       {asking === 'reset' && <ResetPanel wording={wording} onSubmit={apply} onClose={close} />}
       {asking === turn && (
-        <ConfirmDialog title={wording('question')} message={wording('line')} confirmLabel={wording('label')} danger={active} onConfirm={() => apply({ active: !active })} onClose={close} />
+        <ConfirmDialog
+          title={wording('question')}
+          message={wording('line')}
+          confirmLabel={wording('label')}
+          danger={active}
+          onConfirm={() => apply({ active: !active })}
+          onClose={close}
+        />
       )}
     </>
   );
@@ -39,7 +57,12 @@ export default function AccountActions({ person: { id, name, active } }) {
 function ResetPanel({ wording, onSubmit, onClose }) {
   const form = useSchemaForm({ schema: userPatch, defaultValues: { password: '' }, onSubmit });
   return (
-    <FormPanel form={form} title={wording('label')} submitLabel={wording('label')} onClose={onClose}>
+    <FormPanel
+      form={form}
+      title={wording('label')}
+      submitLabel={wording('label')}
+      onClose={onClose}
+    >
       <Text color="textQuiet">{wording('line')}</Text>
       <FormGivenPassword submits />
     </FormPanel>

@@ -39,18 +39,57 @@ function AccountForm({ saved, header }) {
   return (
     <Form form={form}>
       <Screen header={header} footer={<SubmitButton label={t('common.save')} />}>
-        {saved?.active === false && <Notice tone="neutral" message={t('admin.accounts.inactiveLine')} />}
-        <FormText name="name" label={t('admin.accounts.name')} limit={LIMITS.personName} autoComplete="off" next="account" />
-        <FormText name="account" label={t('admin.accounts.account')} hint={t('admin.accounts.accountHint')} limit={LIMITS.account} autoCapitalize="none" autoComplete="off" autoCorrect={false} next="phone" />
-        <FormText name="phone" label={t('admin.accounts.phone')} inputMode="tel" autoComplete="off" optional />
+        {saved?.active === false && (
+          <Notice tone="neutral" message={t('admin.accounts.inactiveLine')} />
+        )}
+        <FormText
+          name="name"
+          label={t('admin.accounts.name')}
+          limit={LIMITS.personName}
+          autoComplete="off"
+          next="account"
+        />
+        <FormText
+          name="account"
+          label={t('admin.accounts.account')}
+          hint={t('admin.accounts.accountHint')}
+          limit={LIMITS.account}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          next="phone"
+        />
+        <FormText
+          name="phone"
+          label={t('admin.accounts.phone')}
+          inputMode="tel"
+          autoComplete="off"
+          optional
+        />
         {!saved && <FormGivenPassword />}
-        <FormChoices name="roles" label={t('admin.accounts.roles')} options={optionsOf('vocabulary.role', ROLES)} />
+        <FormChoices
+          name="roles"
+          label={t('admin.accounts.roles')}
+          options={optionsOf('vocabulary.role', ROLES)}
+        />
         {roles.includes('field') && (
-          <FormChoices name="trades" label={t('admin.accounts.trades')} hint={t('admin.accounts.tradesHint')} options={optionsOf('vocabulary.trade', ORDER_TYPES)} optional />
+          <FormChoices
+            name="trades"
+            label={t('admin.accounts.trades')}
+            hint={t('admin.accounts.tradesHint')}
+            options={optionsOf('vocabulary.trade', ORDER_TYPES)}
+            optional
+          />
         )}
         <QueryState query={properties}>
           {({ items }) => (
-            <FormProperties name="propertyIds" testID="account-properties" label={t('admin.accounts.properties')} hint={saved?.roles.includes('field') && t('admin.accounts.propertiesHint')} properties={items} />
+            <FormProperties
+              name="propertyIds"
+              testID="account-properties"
+              label={t('admin.accounts.properties')}
+              hint={saved?.roles.includes('field') && t('admin.accounts.propertiesHint')}
+              properties={items}
+            />
           )}
         </QueryState>
         {saved && saved.id !== user?.id && <AccountActions person={saved} />}

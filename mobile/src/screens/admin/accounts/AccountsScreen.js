@@ -15,7 +15,11 @@ export default function AccountsScreen({ navigation }) {
   const { t } = useI18n();
   const [search, setSearch] = useState('');
   const q = cutText(search, LIMITS.search) || null;
-  const query = usePagedRequest(listAccounts, { q, limit: LIMITS.page }, { placeholderData: keepPreviousData });
+  const query = usePagedRequest(
+    listAccounts,
+    { q, limit: LIMITS.page },
+    { placeholderData: keepPreviousData },
+  );
   const add = () => navigation.navigate('AdminAccountForm');
   const isAlone = !q && !query.isPlaceholderData && query.items.length === 1;
 
@@ -27,7 +31,10 @@ export default function AccountsScreen({ navigation }) {
       action={
         <Row wrap>
           <Button variant="quiet" label={t('admin.accounts.addOne')} onPress={add} />
-          <Button label={t('admin.accounts.import')} onPress={() => navigation.navigate('AdminImport', { kind: 'staff' })} />
+          <Button
+            label={t('admin.accounts.import')}
+            onPress={() => navigation.navigate('AdminImport', { kind: 'staff' })}
+          />
         </Row>
       }
     />
@@ -44,7 +51,13 @@ export default function AccountsScreen({ navigation }) {
           </ListHeader>
         }
         renderItem={renderRow}
-        empty={<EmptyState icon="account-search-outline" title={t('admin.noMatch')} message={t('admin.noMatchLine')} />}
+        empty={
+          <EmptyState
+            icon="account-search-outline"
+            title={t('admin.noMatch')}
+            message={t('admin.noMatchLine')}
+          />
+        }
         {...(isAlone && { footer: invitation })}
       />
     </Screen>

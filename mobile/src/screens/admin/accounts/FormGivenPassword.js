@@ -7,6 +7,14 @@ import { useI18n } from '../../../i18n';
 export default function FormGivenPassword(field) {
   const { t } = useI18n();
   return (
-    <FormText name="password" label={t('admin.accounts.password')} hint={t('admin.accounts.passwordHint', { least: LIMITS.passwordMin })} autoCapitalize="none" autoComplete="off" autoCorrect={false} {...field} />
+    <FormText
+      name="password"
+      label={t('admin.accounts.password')}
+      hint={t('admin.accounts.passwordHint', { least: LIMITS.passwordMin })}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      {...field}
+    />
   );
 }

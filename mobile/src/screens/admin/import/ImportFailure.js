@@ -20,7 +20,11 @@ export default function ImportFailure({ fileName, failure }) {
                 <Text color="danger">{message}</Text>
               </Column>
             ))}
-            {count > problems.length && <Text color="textQuiet">{t('admin.import.firstProblems', { shown: problems.length })}</Text>}
+            {count > problems.length && (
+              <Text color="textQuiet">
+                {t('admin.import.firstProblems', { shown: problems.length })}
+              </Text>
+            )}
           </Column>
         </Card>
       )}

@@ -1,6 +1,17 @@
 import { useState } from 'react';
 
-import { Button, Card, CardList, Column, ConfirmDialog, Notice, Screen, SectionHeading, Text, ValueRow } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  CardList,
+  Column,
+  ConfirmDialog,
+  Notice,
+  Screen,
+  SectionHeading,
+  Text,
+  ValueRow,
+} from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { forgetImport, savePasswords, useImport } from '../../../stores/importStore';
 
@@ -16,13 +27,28 @@ export default function ImportResult({ header }) {
 
   const summary = (
     <Column padded>
-      <Notice testID="import-result" tone="success" title={t('admin.import.imported', { fileName })} message={t('admin.import.counts', { added, updated, unchanged })} />
-      {ignoredColumns.length > 0 && <Notice tone="neutral" message={t('admin.import.ignored', { columns: formatList(ignoredColumns) })} />}
+      <Notice
+        testID="import-result"
+        tone="success"
+        title={t('admin.import.imported', { fileName })}
+        message={t('admin.import.counts', { added, updated, unchanged })}
+      />
+      {ignoredColumns.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('admin.import.ignored', { columns: formatList(ignoredColumns) })}
+        />
+      )}
       {hasPasswords && (
         <>
           <SectionHeading title={t('admin.import.passwords')} count={passwords.length} />
           <Text color="textQuiet">{t('admin.import.passwordsLine')}</Text>
-          <Button variant={wouldLose ? 'filled' : 'quiet'} icon="tray-arrow-down" label={t('admin.import.savePasswords')} onPress={savePasswords} />
+          <Button
+            variant={wouldLose ? 'filled' : 'quiet'}
+            icon="tray-arrow-down"
+            label={t('admin.import.savePasswords')}
+            onPress={savePasswords}
+          />
         </>
       )}
     </Column>
@@ -32,11 +58,31 @@ export default function ImportResult({ header }) {
     <Screen
       header={header}
       scroll={false}
-      footer={<Button size="large" variant={wouldLose ? 'quiet' : 'filled'} label={t('admin.import.done')} onPress={wouldLose ? () => setAsking(true) : forgetImport} />}
+      footer={
+        <Button
+          size="large"
+          variant={wouldLose ? 'quiet' : 'filled'}
+          label={t('admin.import.done')}
+          onPress={wouldLose ? () => setAsking(true) : forgetImport}
+        />
+      }
     >
-      <CardList data={passwords} keyExtractor={({ account }) => account} renderItem={renderPassword} header={summary} />
+      <CardList
+        data={passwords}
+        keyExtractor={({ account }) => account}
+        renderItem={renderPassword}
+        header={summary}
+      />
       {asking && (
-        <ConfirmDialog title={t('admin.import.unsaved')} message={t('admin.import.unsavedLine')} dismissLabel={t('common.back')} confirmLabel={t('admin.import.closeAnyway')} danger onConfirm={forgetImport} onClose={() => setAsking(false)} />
+        <ConfirmDialog
+          title={t('admin.import.unsaved')}
+          message={t('admin.import.unsavedLine')}
+          dismissLabel={t('common.back')}
+          confirmLabel={t('admin.import.closeAnyway')}
+          danger
+          onConfirm={forgetImport}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Screen>
   );

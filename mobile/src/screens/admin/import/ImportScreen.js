@@ -1,7 +1,15 @@
 import { IMPORT_KINDS } from '@lanetend/rules';
 import { useState } from 'react';
 
-import { Button, EmptyState, RowGroup, Screen, ScreenHeader, Segments, SwitchRow } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  Segments,
+  SwitchRow,
+} from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { forgetImport, pickAndImport, useImport } from '../../../stores/importStore';
 import { useSession } from '../../../stores/sessionStore';
@@ -28,19 +36,46 @@ export default function ImportScreen({ navigation, route }) {
   if (running || !saveFile) {
     return (
       <Screen key="waiting" header={header}>
-        {running ? <ImportProgress fileName={fileName} /> : <EmptyState icon="monitor" title={t('admin.import.atDesk')} message={t('admin.import.atDeskLine', { address })} />}
+        {running ? (
+          <ImportProgress fileName={fileName} />
+        ) : (
+          <EmptyState
+            icon="monitor"
+            title={t('admin.import.atDesk')}
+            message={t('admin.import.atDeskLine', { address })}
+          />
+        )}
       </Screen>
     );
   }
 
   return (
-    <Screen header={header} footer={<Button size="large" label={t('admin.import.pick')} onPress={() => pickAndImport({ kind, renewPasswords })} />}>
-      <Segments label={t('admin.import.kind')} options={optionsOf('admin.import.kinds', IMPORT_KINDS)} value={kind} onChange={chooseKind} />
+    <Screen
+      header={header}
+      footer={
+        <Button
+          size="large"
+          label={t('admin.import.pick')}
+          onPress={() => pickAndImport({ kind, renewPasswords })}
+        />
+      }
+    >
+      <Segments
+        label={t('admin.import.kind')}
+        options={optionsOf('admin.import.kinds', IMPORT_KINDS)}
+        value={kind}
+        onChange={chooseKind}
+      />
       {failure && <ImportFailure fileName={fileName} failure={failure} />}
       <SheetGuide kind={kind} />
       {kind === 'staff' && (
         <RowGroup>
-          <SwitchRow label={t('admin.import.renew')} hint={t('admin.import.renewHint')} value={renewPasswords} onChange={setRenewPasswords} />
+          <SwitchRow
+            label={t('admin.import.renew')}
+            hint={t('admin.import.renewHint')}
+            value={renewPasswords}
+            onChange={setRenewPasswords}
+          />
         </RowGroup>
       )}
     </Screen>

@@ -2,7 +2,15 @@ import { useMemo, useState } from 'react';
 
 import Highlighted from '../../../components/properties/Highlighted';
 import useCatalogue from '../../../components/properties/useCatalogue';
-import { Card, Column, EmptyState, QueryList, Screen, SearchField, Text } from '../../../components/ui';
+import {
+  Card,
+  Column,
+  EmptyState,
+  QueryList,
+  Screen,
+  SearchField,
+  Text,
+} from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { listAllProperties } from '../../../lib/adminClient';
 import { useRequest } from '../../../stores/requests';
@@ -21,7 +29,8 @@ export default function PropertiesScreen() {
   const catalogue = useCatalogue(query.data?.items ?? NONE);
   // An installation always has a property, so an empty catalogue is one that has yet to load.
   const data = useMemo(
-    () => (catalogue?.length ? { items: searchCatalogue(catalogue, search) ?? catalogue } : undefined),
+    () =>
+      catalogue?.length ? { items: searchCatalogue(catalogue, search) ?? catalogue } : undefined,
     [catalogue, search],
   );
 
@@ -36,8 +45,16 @@ export default function PropertiesScreen() {
             <SearchField label={t('properties.searchHint')} value={search} onChange={setSearch} />
           </ListHeader>
         }
-        renderItem={({ item }) => <PropertyCard match={item} onPress={() => setEditing({ saved: item.property })} />}
-        empty={<EmptyState icon="magnify" title={t('properties.noMatch')} message={t('properties.noMatchLine')} />}
+        renderItem={({ item }) => (
+          <PropertyCard match={item} onPress={() => setEditing({ saved: item.property })} />
+        )}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title={t('properties.noMatch')}
+            message={t('properties.noMatchLine')}
+          />
+        }
       />
       {editing && <PropertyPanel saved={editing.saved} onClose={() => setEditing(null)} />}
     </Screen>

@@ -22,7 +22,15 @@ export default function FormInspector({ propertyId, saved }) {
     <FormField name="assigneeId">
       {({ value, onChange, error }) => (
         <>
-          <SelectField testID="route-assignee" label={t('admin.routes.assignee')} text={staff.find(({ id }) => id === value)?.name ?? saved?.assigneeName} hint={hintFor(value)} error={error} disabled={!propertyId} onPress={() => setPicking(true)} />
+          <SelectField
+            testID="route-assignee"
+            label={t('admin.routes.assignee')}
+            text={staff.find(({ id }) => id === value)?.name ?? saved?.assigneeName}
+            hint={hintFor(value)}
+            error={error}
+            disabled={!propertyId}
+            onPress={() => setPicking(true)}
+          />
           {picking && (
             <InspectorPanel
               people={staff.filter((person) => canHoldOrders(person, propertyId))}

@@ -17,7 +17,8 @@ export default function ItemEquipment({ path, propertyId }) {
   const [picking, setPicking] = useState(false);
 
   function link(equipment) {
-    const set = (field, value) => setValue(`${path}.${field}`, value, { shouldDirty: true, shouldValidate: true });
+    const set = (field, value) =>
+      setValue(`${path}.${field}`, value, { shouldDirty: true, shouldValidate: true });
     set('equipmentId', equipment?.id ?? null);
     set('equipmentName', equipment?.name ?? null);
     if (equipment && !getValues(`${path}.name`).trim()) set('name', equipment.name);
@@ -26,11 +27,27 @@ export default function ItemEquipment({ path, propertyId }) {
 
   return (
     <>
-      <Button testID="item-equipment" variant="link" icon={id ? 'link-variant' : 'link-variant-plus'} label={id ? name : t('admin.routes.linkEquipment')} disabled={!propertyId} onPress={() => setPicking(true)} style={styles.wrapping} />
+      <Button
+        testID="item-equipment"
+        variant="link"
+        icon={id ? 'link-variant' : 'link-variant-plus'}
+        label={id ? name : t('admin.routes.linkEquipment')}
+        disabled={!propertyId}
+        onPress={() => setPicking(true)}
+        style={styles.wrapping}
+      />
       {picking && (
         <EquipmentPanel
           propertyId={propertyId}
-          footer={id && <Button variant="quiet" label={t('admin.routes.unlinkEquipment')} onPress={() => link(null)} />}
+          footer={
+            id && (
+              <Button
+                variant="quiet"
+                label={t('admin.routes.unlinkEquipment')}
+                onPress={() => link(null)}
+              />
+            )
+          }
           onChoose={link}
           onClose={() => setPicking(false)}
         />
@@ -42,7 +59,10 @@ export default function ItemEquipment({ path, propertyId }) {
 function EquipmentPanel({ propertyId, ...panel }) {
   const { t } = useI18n();
   const [search, setSearch] = useState('');
-  const query = usePagedRequest(listEquipment, { propertyId, q: cutText(search, LIMITS.search) || null });
+  const query = usePagedRequest(listEquipment, {
+    propertyId,
+    q: cutText(search, LIMITS.search) || null,
+  });
 
   return (
     <SearchPanel

@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Form, FormChoice, FormFlag, FormText, LeaveGuard, SubmitButton } from '../../../components/forms';
+import {
+  Form,
+  FormChoice,
+  FormFlag,
+  FormText,
+  LeaveGuard,
+  SubmitButton,
+} from '../../../components/forms';
 import FormProperty from '../../../components/properties/FormProperty';
 import PropertyLine from '../../../components/properties/PropertyLine';
 import { Screen, Text } from '../../../components/ui';
@@ -16,7 +23,13 @@ import FormInspector from './FormInspector';
 import RouteItems, { BLANK_ITEM } from './RouteItems';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const BLANK = { name: '', frequency: 'daily', weekday: null, assigneeId: null, items: [BLANK_ITEM] };
+const BLANK = {
+  name: '',
+  frequency: 'daily',
+  weekday: null,
+  assigneeId: null,
+  items: [BLANK_ITEM],
+};
 
 /** Enter in the last item starts another, which may well stay blank. */
 function withoutBlankEnd(route) {
@@ -54,10 +67,27 @@ function RouteForm({ saved, header }) {
       <Screen header={header} footer={<SubmitButton label={t('common.save')} />}>
         {saved ? <PropertyLine id={propertyId} /> : <FormProperty name="propertyId" />}
         <FormText name="name" label={t('admin.routes.name')} limit={LIMITS.name} />
-        <FormChoice name="frequency" label={t('admin.routes.frequency')} options={optionsOf('admin.routes.frequencies', ROUTE_FREQUENCIES)} segments />
-        {frequency === 'weekly' && <FormChoice name="weekday" label={t('admin.routes.weekday')} options={optionsOf('admin.routes.weekdays', WEEKDAYS)} />}
+        <FormChoice
+          name="frequency"
+          label={t('admin.routes.frequency')}
+          options={optionsOf('admin.routes.frequencies', ROUTE_FREQUENCIES)}
+          segments
+        />
+        {frequency === 'weekly' && (
+          <FormChoice
+            name="weekday"
+            label={t('admin.routes.weekday')}
+            options={optionsOf('admin.routes.weekdays', WEEKDAYS)}
+          />
+        )}
         <FormInspector propertyId={propertyId} saved={saved} />
-        {saved && <FormFlag name="active" label={t('admin.routes.active')} hint={t('admin.routes.activeHint')} />}
+        {saved && (
+          <FormFlag
+            name="active"
+            label={t('admin.routes.active')}
+            hint={t('admin.routes.activeHint')}
+          />
+        )}
         <RouteItems propertyId={propertyId} />
         {saved && <Text color="textQuiet">{t('admin.routes.fromNextTask')}</Text>}
         <LeaveGuard />

@@ -24,7 +24,11 @@ export default function RouteItems({ propertyId }) {
 
   function renderItem({ id }, index) {
     const number = index + 1;
-    const tool = (deed, icon) => ({ variant: 'plain', icon, label: t(`admin.routes.${deed}`, { number }) });
+    const tool = (deed, icon) => ({
+      variant: 'plain',
+      icon,
+      label: t(`admin.routes.${deed}`, { number }),
+    });
     return (
       <Column key={id} gap="xs">
         <FormText
@@ -40,9 +44,20 @@ export default function RouteItems({ propertyId }) {
           <ItemEquipment path={`items.${index}`} propertyId={propertyId} />
           {last > 0 && (
             <Row gap="xs">
-              <IconButton {...tool('moveUp', 'arrow-up')} disabled={index === 0} onPress={() => move(index, index - 1)} />
-              <IconButton {...tool('moveDown', 'arrow-down')} disabled={index === last} onPress={() => move(index, number)} />
-              <IconButton {...tool('removeItem', 'trash-can-outline')} onPress={() => remove(index)} />
+              <IconButton
+                {...tool('moveUp', 'arrow-up')}
+                disabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                {...tool('moveDown', 'arrow-down')}
+                disabled={index === last}
+                onPress={() => move(index, number)}
+              />
+              <IconButton
+                {...tool('removeItem', 'trash-can-outline')}
+                onPress={() => remove(index)}
+              />
             </Row>
           )}
         </Row>
@@ -54,7 +69,9 @@ export default function RouteItems({ propertyId }) {
     <>
       <SectionHeading title={t('admin.routes.items')} count={fields.length} />
       {fields.map(renderItem)}
-      {hasRoom && <Button variant="outlined" icon="plus" label={t('admin.routes.addItem')} onPress={add} />}
+      {hasRoom && (
+        <Button variant="outlined" icon="plus" label={t('admin.routes.addItem')} onPress={add} />
+      )}
     </>
   );
 }

@@ -1,6 +1,16 @@
 import PropertyLine from '../../../components/properties/PropertyLine';
 import PropertySwitch from '../../../components/properties/PropertySwitch';
-import { Card, Column, EmptyState, FactLine, Pill, QueryList, Row, Screen, Text } from '../../../components/ui';
+import {
+  Card,
+  Column,
+  EmptyState,
+  FactLine,
+  Pill,
+  QueryList,
+  Row,
+  Screen,
+  Text,
+} from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { listRoutes } from '../../../lib/adminClient';
 import { useChosenPropertyId } from '../../../stores/propertyStore';
@@ -17,9 +27,23 @@ export default function RoutesScreen({ navigation }) {
     <Screen scroll={false}>
       <QueryList
         query={query}
-        header={<ListHeader words="admin.routes" caption={<PropertySwitch />} onAdd={() => edit()} />}
-        renderItem={({ item }) => <RouteCard route={item} namesProperty={!propertyId} onPress={() => edit({ id: item.id })} />}
-        empty={<EmptyState icon="map-marker-path" title={t('admin.routes.none')} message={t('admin.routes.noneLine')} />}
+        header={
+          <ListHeader words="admin.routes" caption={<PropertySwitch />} onAdd={() => edit()} />
+        }
+        renderItem={({ item }) => (
+          <RouteCard
+            route={item}
+            namesProperty={!propertyId}
+            onPress={() => edit({ id: item.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="map-marker-path"
+            title={t('admin.routes.none')}
+            message={t('admin.routes.noneLine')}
+          />
+        }
       />
     </Screen>
   );
@@ -28,12 +52,16 @@ export default function RoutesScreen({ navigation }) {
 function RouteCard({ route, namesProperty, onPress }) {
   const { t } = useI18n();
   const { name, propertyId, weekday, assigneeName, needsAssignee, items, active } = route;
-  const when = weekday ? t('admin.routes.everyWeek', { day: t(`admin.routes.weekdays.${weekday}`) }) : t('admin.routes.frequencies.daily');
+  const when = weekday
+    ? t('admin.routes.everyWeek', { day: t(`admin.routes.weekdays.${weekday}`) })
+    : t('admin.routes.frequencies.daily');
 
   return (
     <Card testID="route-row" onPress={onPress}>
       <Row wrap spread>
-        <Text variant="lead" color={active ? 'text' : 'textQuiet'}>{name}</Text>
+        <Text variant="lead" color={active ? 'text' : 'textQuiet'}>
+          {name}
+        </Text>
         {!active && <Pill label={t('admin.routes.paused')} />}
         {active && needsAssignee && <Pill tone="danger" label={t('admin.routes.needsAssignee')} />}
       </Row>
