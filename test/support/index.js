@@ -6,6 +6,7 @@ export * from './imports.js';
 export * from './inspections.js';
 export * from './office.js';
 export * from './orders.js';
+export * from './oversized-sheets.js';
 export * from './payments.js';
 export * from './photos.js';
 export * from './push.js';

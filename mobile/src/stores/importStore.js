@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { getI18n } from '../i18n';
 import { fetchImportTemplate, postImport } from '../lib/adminClient';
 import { pickedFilePart } from '../offline/device/pickedFilePart';
+import { askBeforeClosing } from '../utils/askBeforeClosing';
 import { formatFileSize } from '../utils/fileSize';
 import { saveFile } from '../utils/saveFile';
 import { administer } from './adminActions';
@@ -17,6 +18,11 @@ const IDLE = { fileName: null, running: false, failure: null, result: null, pass
 export const useImport = create(() => IDLE);
 
 export const forgetImport = () => useImport.setState(IDLE);
+
+export const hasUnsavedPasswords = ({ result, passwordsSaved }) =>
+  result?.passwords.length > 0 && !passwordsSaved;
+
+askBeforeClosing(() => useImport.getState().running || hasUnsavedPasswords(useImport.getState()));
 
 useSession.subscribe(({ workspace }, before) => workspace !== before.workspace && forgetImport());
 

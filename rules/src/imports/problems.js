@@ -3,6 +3,14 @@ import { FIELD_PROBLEMS } from '../fieldProblems.js';
 /** What can be wrong with one cell of an imported sheet. */
 export const CELL_PROBLEMS = {
   ...FIELD_PROBLEMS,
+  empty_or_merged: {
+    en: 'This is required. If cells are merged, unmerge them and fill in every row.',
+    zh: '此项为必填。如果用了合并单元格，请取消合并后逐行填写。',
+  },
+  formula_error: {
+    en: 'This is a formula’s error. Correct the formula or type the value.',
+    zh: '这一格的公式出错了，请改正公式或直接填写内容。',
+  },
   unknown_word: {
     en: '“{word}” is not one of: {known}.',
     zh: '无法识别“{word}”，可以填：{known}。',

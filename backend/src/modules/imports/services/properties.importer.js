@@ -1,4 +1,4 @@
-import { foldText } from '@lanetend/rules';
+import { foldText, LIMITS } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { AccountsService } from '../../accounts/services/accounts.service.js';
@@ -7,6 +7,9 @@ import { BulkRepository } from '../repositories/bulk.repository.js';
 import { Plan } from './plan.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
+
+const hasRoomFor = ({ propertyIds }, added) =>
+  added.length > 0 && propertyIds.length + added.length <= LIMITS.propertiesPerUser;
 
 /** A property is known by its code. New ones are assigned to whoever imports them in the app. */
 @Injectable()
@@ -35,6 +38,7 @@ export class PropertiesImporter {
       propertyIds: idsOf(plan.updated).concat(actor?.propertyIds ?? []),
     });
     await this.bulk.saveProperties(plan);
-    if (actor && plan.added.length > 0) await this.accounts.assign(actor.id, idsOf(plan.added));
+    const addedIds = idsOf(plan.added);
+    if (actor && hasRoomFor(actor, addedIds)) await this.accounts.assign(actor.id, addedIds);
   }
 }

@@ -21,7 +21,7 @@ function checked(schema, name, text) {
 }
 
 function required(value) {
-  if (value.length === 0) throw new CellProblem('required');
+  if (value.length === 0) throw new CellProblem('empty_or_merged');
   return value;
 }
 

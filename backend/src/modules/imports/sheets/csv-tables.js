@@ -4,9 +4,11 @@ import { LIMITS, Refusal } from '@lanetend/rules';
 import Papa from 'papaparse';
 
 import { isBlank } from './cells.js';
-import { findHeadings } from './headings.js';
+import { findHeadings, tooManyRows } from './headings.js';
 
 const DELIMITERS = [',', ';', '\t', '|', '，'];
+/** A spreadsheet may save its empty rows too, but has no more than this. */
+const SPREADSHEET_ROWS = 2 ** 20;
 
 /** The fast mode would split the whole file into lines before it stopped at any limit. */
 const parse = (text, options) => Papa.parse(text, { newline: '\n', fastMode: false, ...options });
@@ -17,6 +19,7 @@ function rowsUnder({ index }, text, delimiter) {
   parse(text, {
     delimiter,
     step({ data: cells, errors }, parser) {
+      if (number > SPREADSHEET_ROWS) throw tooManyRows();
       number += 1;
       if (number <= index + 1 || cells.every(isBlank)) return;
       rows.push({ number, cells, hasOpenQuote: errors.length > 0 });

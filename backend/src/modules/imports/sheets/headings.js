@@ -59,12 +59,11 @@ export function chooseTable(tables, kind, locale) {
     const heading = table.headings.cells[place];
     if (another) throw new Refusal('sheet_heading_twice', { values: { heading } });
   }
-  if (table.rows.length > LIMITS.importRows) {
-    throw new Refusal('sheet_too_long', {
-      values: { limit: LIMITS.importRows.toLocaleString('en') },
-    });
-  }
+  if (table.rows.length > LIMITS.importRows) throw tooManyRows();
   return table;
 }
+
+export const tooManyRows = () =>
+  new Refusal('sheet_too_long', { values: { limit: LIMITS.importRows.toLocaleString('en') } });
 
 export const listed = (words, locale) => words.join(locale === 'zh' ? '、' : ', ');

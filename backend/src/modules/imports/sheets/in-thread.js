@@ -11,6 +11,7 @@ const resourceLimits = { maxOldGenerationSizeMb: 256 };
 /** Runs a job of sheet.thread.js, so that the server goes on answering and outlives any file. */
 export async function inThread(job, input, signal) {
   const thread = new Worker(THREAD, { workerData: { job, input }, resourceLimits });
+  thread.once('exit', () => thread.emit('error', new Error(`${job} ended with no answer`)));
   try {
     const [{ result, refusal }] = await once(thread, 'message', { signal });
     if (refusal) throw new Refusal(refusal.code, refusal);

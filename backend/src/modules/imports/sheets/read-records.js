@@ -12,6 +12,7 @@ const COMPOUND_FILE = 'd0cf11e0';
 
 /** What offices write in a cell that has no value. */
 const NOTHING = /^([-–—/／]+|无|暂无|n\/a|null)$/i;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|SPILL|VALUE)!)$/;
 
 function tablesIn(bytes, kind) {
   const signature = bytes.toString('hex', 0, 4);
@@ -35,6 +36,7 @@ function misalignment({ cells, hasOpenQuote }, headings) {
 function readCell(cell, { kind, column, locale }) {
   if (cell instanceof Date) throw new CellProblem('date_cell');
   const text = textOf(cell);
+  if (FORMULA_ERROR.test(text)) throw new CellProblem('formula_error');
   const isLeftOut = IMPORT_COLUMNS[kind][column].optional && NOTHING.test(text);
   return CELL_READERS[kind][column](isLeftOut ? '' : text, locale);
 }

@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { LIMITS, Refusal } from '@lanetend/rules';
 import readExcelFile from 'read-excel-file/node';
 import { Parse } from 'unzipper-esm';
@@ -7,18 +5,27 @@ import { Parse } from 'unzipper-esm';
 import { isBlank } from './cells.js';
 import { findHeadings } from './headings.js';
 
-/** The reader unpacks everything into memory. Stated sizes can be wrong, so the bytes are counted. */
-async function unpacksTooLarge(bytes) {
-  let room = LIMITS.importUnpackedBytes;
-  for await (const part of Readable.from(bytes).pipe(Parse({ forceStream: true }))) {
-    if (part.vars.uncompressedSize > room) return true;
-    for await (const chunk of part) {
-      room -= chunk.length;
-      if (room < 0) return true;
+/** The reader unpacks everything into memory. Stated sizes can be wrong, so bytes are counted too. */
+const unpacksTooLarge = (bytes) =>
+  new Promise((resolve, reject) => {
+    const parts = [];
+    let [stated, counted] = [0, 0];
+    const isOver = () => Math.max(stated, counted) > LIMITS.importUnpackedBytes;
+
+    async function measure(part) {
+      stated += part.vars.uncompressedSize;
+      for await (const { length } of part) {
+        counted += length;
+        if (isOver()) return resolve(true);
+      }
     }
-  }
-  return false;
-}
+
+    Parse()
+      .on('entry', (part) => parts.push(measure(part).catch(reject)))
+      .on('error', reject)
+      .on('finish', () => Promise.all(parts).then(() => resolve(isOver())))
+      .end(bytes);
+  });
 
 const refuseAsUnreadable = () => Promise.reject(new Refusal('sheet_unreadable'));
 

@@ -13,17 +13,21 @@ import {
   ValueRow,
 } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { forgetImport, savePasswords, useImport } from '../../../stores/importStore';
+import {
+  forgetImport,
+  hasUnsavedPasswords,
+  savePasswords,
+  useImport,
+} from '../../../stores/importStore';
 
 const renderPassword = ({ item }) => <PasswordCard {...item} />;
 
 export default function ImportResult({ header }) {
   const { t, formatList } = useI18n();
-  const { fileName, result, passwordsSaved } = useImport();
+  const { fileName, result } = useImport();
   const { added, updated, unchanged, ignoredColumns, passwords } = result;
   const [asking, setAsking] = useState(false);
-  const hasPasswords = passwords.length > 0;
-  const wouldLose = hasPasswords && !passwordsSaved;
+  const wouldLose = useImport(hasUnsavedPasswords);
 
   const summary = (
     <Column padded>
@@ -39,7 +43,7 @@ export default function ImportResult({ header }) {
           message={t('admin.import.ignored', { columns: formatList(ignoredColumns) })}
         />
       )}
-      {hasPasswords && (
+      {passwords.length > 0 && (
         <>
           <SectionHeading title={t('admin.import.passwords')} count={passwords.length} />
           <Text color="textQuiet">{t('admin.import.passwordsLine')}</Text>

@@ -13,7 +13,7 @@ const limits = {
 export default function SheetGuide({ kind }) {
   const { t, locale } = useI18n();
   return (
-    <Card caption={t('admin.import.columns')}>
+    <Card testID="sheet-guide" caption={t('admin.import.columns')}>
       {Object.entries(IMPORT_COLUMNS[kind]).map(([name, { heading, guide, optional }]) => (
         <ValueRow
           key={name}

@@ -1,6 +1,7 @@
 import PropertyLine from '../../../components/properties/PropertyLine';
 import PropertySwitch from '../../../components/properties/PropertySwitch';
 import {
+  Button,
   Card,
   Column,
   EmptyState,
@@ -42,6 +43,7 @@ export default function RoutesScreen({ navigation }) {
             icon="map-marker-path"
             title={t('admin.routes.none')}
             message={t('admin.routes.noneLine')}
+            action={<Button label={t('admin.routes.add')} onPress={() => edit()} />}
           />
         }
       />

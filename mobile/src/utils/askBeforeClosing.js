@@ -1,0 +1,2 @@
+/** Only a browser can ask before it closes the app. */
+export function askBeforeClosing() {}
