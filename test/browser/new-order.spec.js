@@ -234,6 +234,8 @@ test('rework raises a linked order from the old one, without its charge', async 
   await expectStatus(page, t, 'pending');
   await page.getByRole('button', { name: t('order.links.source') }).click();
   await expect(page.getByRole('heading', { name: source.number })).toBeVisible();
+  await page.getByRole('button', { name: t('order.links.rework') }).click();
+  await expectStatus(page, t, 'pending');
 });
 
 test('a refused order opens with the complaint beside its field, and is corrected in place', async ({

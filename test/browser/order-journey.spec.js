@@ -1,6 +1,7 @@
 import { startStandIn } from '../standin/index.js';
 import { orderIn, randomPassword, signInAs } from '../support/index.js';
 import { button, expect, openTab, shown, signIn, test, textbox } from './support/index.js';
+import { tapRow } from './support/orderRows.js';
 import {
   chooseStaff,
   chooseStep,
@@ -40,6 +41,7 @@ test('from the setup link, an order is raised, dispatched, accepted, completed a
   phoneOf,
   t,
 }) => {
+  test.slow();
   const server = await startStandIn();
   try {
     const founder = { url: server.url, account: 'sunning', password: randomPassword() };
@@ -58,41 +60,44 @@ test('from the setup link, an order is raised, dispatched, accepted, completed a
     await openTab(page, 'Orders');
 
     const manager = await signInAs(founder);
+    /** Returns the phone of a new colleague, who has signed in and chosen a password. */
     async function hire(role, name) {
-      const [currentPassword, newPassword] = [randomPassword(), randomPassword()];
-      const login = { account: role, password: currentPassword };
+      const login = { account: role, password: randomPassword() };
       await manager.post('/admin/users', {
         ...login,
         name,
         roles: [role],
         propertyIds: manager.propertyIds,
       });
-      const person = await signInAs({ url: server.url, ...login });
-      await person.post('/me/password', { currentPassword, newPassword });
-      return { ...person, password: newPassword };
+      const phone = await phoneOf({ url: server.url, ...login });
+      await textbox(phone, t('account.changePassword.current')).fill(login.password);
+      await textbox(phone, t('account.changePassword.next')).fill(randomPassword());
+      await button(phone, t('account.changePassword.submit')).click();
+      await openTab(phone, 'Todo');
+      return phone;
     }
-    const cleaner = await hire('field', '王建国');
+    const cleaners = await hire('field', '王建国');
     const description = '消防通道堆着装修垃圾';
 
-    const stewards = await phoneOf(await hire('steward', '林晓雯'));
+    const stewards = await hire('steward', '林晓雯');
     await openTab(stewards, 'Orders');
     await raiseOnScreen(stewards, t, { description, photos: 1 });
     const order = await latestOrder(manager);
 
-    const dispatchers = await phoneOf(await hire('dispatcher', '周敏'));
-    await shown(dispatchers, description).click();
+    const dispatchers = await hire('dispatcher', '周敏');
+    await tapRow(dispatchers, order);
     await chooseStep(dispatchers, 'dispatch');
-    await chooseStaff(dispatchers, cleaner);
+    await chooseStaff(dispatchers, { name: '王建国' });
     await expectStored(manager, order, { status: 'assigned' });
 
-    const cleaners = await phoneOf(cleaner);
-    await shown(cleaners, description).click();
+    await tapRow(cleaners, order);
     await chooseStep(cleaners, 'accept');
     await expectStatus(cleaners, t, 'in_progress');
     await completeOnScreen(cleaners, t, { note: '已清运两车' });
     await expectStored(manager, order, { status: 'completed' });
 
     await page.goto(`${server.url}/orders/${order.id}`);
+    await expectStatus(page, t, 'completed');
     await chooseStep(page, 'close');
     await expectStored(manager, order, { number: 'YQ-1', status: 'closed', result: '已清运两车' });
     await expectStatus(page, t, 'closed');

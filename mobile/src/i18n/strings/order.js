@@ -49,7 +49,7 @@ export default {
         '%{time} 银行告知 %{received} 已退回或撤销，工单应收 %{charge}。请项目经理核实是否需要重新收款。',
     },
     photos: { before: '处理前', after: '处理后' },
-    links: { source: '返工的原工单', equipment: '相关设备及资料' },
+    links: { source: '返工的原工单', rework: '已建返工工单', equipment: '相关设备及资料' },
     timeline: {
       title: '处理记录',
       earlier: '查看更早的 %{count} 条',
@@ -126,7 +126,11 @@ export default {
         'On %{time} the bank reported %{received} as refunded or reversed, and the order’s charge is %{charge}. A manager should check whether it is still owed.',
     },
     photos: { before: 'Before', after: 'After' },
-    links: { source: 'Original order', equipment: 'Equipment and its documents' },
+    links: {
+      source: 'Original order',
+      rework: 'Rework order',
+      equipment: 'Equipment and its documents',
+    },
     timeline: {
       title: 'Timeline',
       earlier: 'Show %{count} earlier',

@@ -1,19 +1,16 @@
-import { LIMITS, ORDER_TYPES } from '@lanetend/rules';
+import { LIMITS } from '@lanetend/rules';
 
 import { useI18n } from '../../../i18n';
-import { FormChoice, FormText } from '../../forms';
+import { FormText } from '../../forms';
 import { Column } from '../../ui';
+import FormOrderType from './FormOrderType';
 
 /** What is wrong, and where. `prefix` starts each field's name; `children` go under the location. */
 export default function SubjectFields({ prefix = '', children }) {
-  const { t, optionsOf } = useI18n();
+  const { t } = useI18n();
   return (
     <>
-      <FormChoice
-        name={`${prefix}type`}
-        label={t('vocabulary.orderField.type')}
-        options={optionsOf('vocabulary.trade', ORDER_TYPES)}
-      />
+      <FormOrderType name={`${prefix}type`} />
       <Column gap="xs">
         <FormText
           name={`${prefix}location`}

@@ -1,24 +1,23 @@
-import { actionFormInput, lastChangeOf, ORDER_ACTIONS } from '@lanetend/rules';
+import { actionFormInput, lastChangeOf } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import RestoredNotice from '../../../components/drafts/RestoredNotice';
 import useSavedForm from '../../../components/drafts/useSavedForm';
-import { Form, SubmitButton } from '../../../components/forms';
+import { Form } from '../../../components/forms';
+import { hasLargeText } from '../../../components/hasLargeText';
 import RefusalNotice from '../../../components/orders/fields/RefusalNotice';
 import useRefusedFields from '../../../components/orders/fields/useRefusedFields';
-import { Button, FactLine, Notice, Screen, ScreenHeader } from '../../../components/ui';
+import { FactLine, Screen, ScreenHeader } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { useOnline } from '../../../stores/connectionStore';
+import ActionButtons from './ActionButtons';
 import { carryOver, fieldsOf, inputOf, valuesOf, withRealChanges } from './actionForms';
-import { isDestructive } from './actionLooks';
 import OrderRecap from './OrderRecap';
 
 /** One action on `order`. `draft` is the outbox item that it corrects, if any; `children` go on top. */
 export default function ActionForm({ formKey, action, order, draft, onSave, children }) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const cutOff = !useOnline() && Boolean(ORDER_ACTIONS[action].onlineOnly);
 
   const form = useSavedForm(formKey, {
     schema: useMemo(() => actionFormInput(action), [action]),
@@ -35,7 +34,9 @@ export default function ActionForm({ formKey, action, order, draft, onSave, chil
   useRefusedFields(form, draft?.failure);
 
   const Fields = fieldsOf(action);
-  const { submit, effect } = t(`order.form.${action}`);
+  const { effect } = t(`order.form.${action}`);
+  // In large text the recap would fill the screen, and hide that there is anything to fill in.
+  const recapLast = hasLargeText();
   return (
     <Form form={form}>
       <Screen
@@ -47,38 +48,15 @@ export default function ActionForm({ formKey, action, order, draft, onSave, chil
             onBack={navigation.goBack}
           />
         }
-        footer={
-          <>
-            {cutOff && (
-              <Notice
-                tone="warning"
-                icon="cloud-off-outline"
-                message={t('order.blocked.offline')}
-              />
-            )}
-            <SubmitButton
-              testID="action-save"
-              label={submit}
-              variant={isDestructive(action) ? 'danger' : 'filled'}
-              disabled={cutOff}
-            />
-            {isDestructive(action) && (
-              <Button
-                variant="quiet"
-                label={t('common.back')}
-                onPress={navigation.goBack}
-                testID="action-dismiss"
-              />
-            )}
-          </>
-        }
+        footer={<ActionButtons action={action} />}
       >
         <RefusalNotice failure={draft?.failure} />
         {children}
         <RestoredNotice />
-        <OrderRecap order={order} />
-        <Fields action={action} order={order} />
+        {!recapLast && <OrderRecap order={order} />}
         {effect && <FactLine icon="information-outline">{effect}</FactLine>}
+        <Fields action={action} order={order} />
+        {recapLast && <OrderRecap order={order} />}
       </Screen>
     </Form>
   );

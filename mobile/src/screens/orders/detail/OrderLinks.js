@@ -3,13 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { LinkRow, RowGroup } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { useOrder } from '../../../stores/useOrder';
+import { useWork } from '../../../stores/workStore';
 
-/** Leads to the order that this one does again, and to the equipment that it is about. */
-export default function OrderLinks({ order: { sourceOrderId, equipmentId } }) {
+/** Leads to the order that this one does again, to its own open rework, and to its equipment. */
+export default function OrderLinks({ order: { id, sourceOrderId, equipmentId } }) {
   const { t } = useI18n();
   const { navigate } = useNavigation();
   const { order: source } = useOrder(sourceOrderId);
-  if (!sourceOrderId && !equipmentId) return null;
+  const rework = useWork(({ orders }) => orders.find((order) => order.sourceOrderId === id));
+  if (!sourceOrderId && !rework && !equipmentId) return null;
 
   return (
     <RowGroup>
@@ -19,6 +21,14 @@ export default function OrderLinks({ order: { sourceOrderId, equipmentId } }) {
           label={t('order.links.source')}
           hint={source?.number}
           onPress={() => navigate('OrderDetail', { id: sourceOrderId })}
+        />
+      )}
+      {rework && (
+        <LinkRow
+          icon="backup-restore"
+          label={t('order.links.rework')}
+          hint={rework.number}
+          onPress={() => navigate('OrderDetail', { id: rework.id })}
         />
       )}
       {equipmentId && (

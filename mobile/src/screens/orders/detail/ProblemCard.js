@@ -7,7 +7,7 @@ import PropertyLine from '../../../components/properties/PropertyLine';
 import { Card, Divider, FactLine, Text, ValueRow } from '../../../components/ui';
 import { useI18n, useNow } from '../../../i18n';
 
-/** A description longer than this reads better as a paragraph. */
+/** A description longer than this is a paragraph, and stands after the place and the time. */
 const HEADLINE_LENGTH = 60;
 
 /** What is wrong, where, and by when it must be put right. */
@@ -19,15 +19,22 @@ export default function ProblemCard({ order }) {
   return (
     <Card testID="order-problem">
       <OrderFlags order={order} />
-      <Text variant={isHeadline ? 'section' : 'entry'} selectable>
-        {order.description}
-      </Text>
+      {isHeadline && (
+        <Text variant="section" selectable>
+          {order.description}
+        </Text>
+      )}
       <FactLine icon="map-marker-outline" color="text" strong selectable>
         {order.location}
       </FactLine>
       <PropertyLine id={order.propertyId} />
       <DeadlineLine order={order} now={now} />
       <UnacceptedLine order={order} now={now} />
+      {!isHeadline && (
+        <Text variant="entry" selectable>
+          {order.description}
+        </Text>
+      )}
       <Divider />
       <ValueRow
         label={t('vocabulary.orderField.priority')}
