@@ -16,7 +16,7 @@ import { device } from '../src/offline/device';
 import { readSignIn, saveSignIn } from '../src/offline/savedSignIn';
 import { keepShot } from '../src/stores/photoActions';
 import { interruptedRoute } from '../src/stores/savedForms';
-import { enterSession } from '../src/stores/sessionLifecycle';
+import { enterSession, leaveSession } from '../src/stores/sessionLifecycle';
 import { currentWorkspace, useSession } from '../src/stores/sessionStore';
 import { useWork } from '../src/stores/workStore';
 import { newId } from '../src/utils/ids';
@@ -49,6 +49,12 @@ function cached(content) {
 const shotOf = (content, size) => ({ uri: cached(content), width: 800, height: 600, ...size });
 
 const startApp = () => act(async () => enterSession(await readSignIn()));
+
+async function signInAsSomeoneNew() {
+  const user = { id: newId(), name: '王师傅', roles: ['field'], propertyIds: [ORDER.propertyId] };
+  await saveSignIn({ serverUrl: 'https://office.test', token: newId(), user });
+  await startApp();
+}
 
 const contentOf = async (photoId) =>
   new File((await device.openPhotoFiles(currentWorkspace().scope).formPart(photoId)).uri).text();
@@ -104,10 +110,7 @@ beforeEach(async () => {
   }));
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.getPendingResultAsync.mockResolvedValue(null);
-
-  const user = { id: newId(), name: '王师傅', roles: ['field'], propertyIds: [ORDER.propertyId] };
-  await saveSignIn({ serverUrl: 'https://office.test', token: newId(), user });
-  await startApp();
+  await signInAsSomeoneNew();
 });
 
 test('field failure 3: a form killed behind the camera reopens with the shot just taken', async () => {
@@ -154,6 +157,40 @@ describe('a queued photo', () => {
 
     await startApp();
     expect(await contentOf(photoId)).toBe('small leak');
+  });
+
+  test('field failure 7: is there for its user after a sign-in that ended', async () => {
+    const signIn = await readSignIn();
+    await leaveSession({ signInEnded: true });
+    expect(await readSignIn()).toBeNull();
+
+    await saveSignIn({ ...signIn, token: newId() });
+    await startApp();
+    expect(useWork.getState().drafts).toHaveLength(1);
+    expect(await contentOf(photoId)).toBe('small leak');
+  });
+
+  test('field failure 8: is out of the next user’s reach, and outlasts their sign-out', async () => {
+    const first = await readSignIn();
+    await signInAsSomeoneNew();
+    expect(useWork.getState().drafts).toEqual([]);
+    expect(await currentWorkspace().photos.open(photoId)).toBeNull();
+
+    await currentWorkspace().erase();
+    await saveSignIn(first);
+    await startApp();
+    expect(await contentOf(photoId)).toBe('small leak');
+  });
+
+  test('field failure 13: keeps its order back once the phone has emptied its file', async () => {
+    new File((await currentWorkspace().photos.open(photoId)).uri).write('');
+    http.defaults.adapter = jest.fn();
+    await currentWorkspace().submit();
+
+    expect(http.defaults.adapter).not.toHaveBeenCalled();
+    expect(currentWorkspace().outbox.all()).toMatchObject([
+      { failure: { code: 'photo_unreadable' } },
+    ]);
   });
 
   test('field failure 16: and its order are there at a start that asks the server nothing', async () => {

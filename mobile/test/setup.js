@@ -17,3 +17,8 @@ jest.mock('expo-secure-store', () => {
 // The library's set-up gives lists a size, but also swaps the list for an export that it lacks.
 require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
+
+// Android's date and time dialogs, which their library demands as soon as it is imported.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  require('react-native').NativeModules[`RNC${name}`] = { open: jest.fn() };
+}

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge, Icon, Tappable, Text } from '../components/ui';
+import { CountBadge, Icon, SmallLabel, Tappable } from '../components/ui';
 import { useI18n } from '../i18n';
-import { columnWidth, radius, space, textScale, useStyles } from '../theme';
+import { columnWidth, radius, useStyles } from '../theme';
 import { TABS } from './tabs';
 
-const LABEL_SIZE = 12;
 /** Labels follow the text size only as far as four of them fit across a small phone. */
 const LARGEST_LABEL = { zh: 20, en: 14 };
 
@@ -39,7 +38,6 @@ function Tab({ name, title, icon, useCount = () => 0, selected, onPress }) {
   const styles = useStyles(themedStyles);
   const count = useCount();
   const ink = selected ? 'accentText' : 'textQuiet';
-  const fontSize = Math.min(LABEL_SIZE * textScale(), LARGEST_LABEL[locale]);
 
   return (
     <Tappable
@@ -51,15 +49,9 @@ function Tab({ name, title, icon, useCount = () => 0, selected, onPress }) {
       style={styles.tab}
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
-      <Text
-        color={ink}
-        strong
-        centered
-        allowFontScaling={false}
-        style={[styles.label, { fontSize, lineHeight: fontSize + space.xs }]}
-      >
+      <SmallLabel color={ink} largest={LARGEST_LABEL[locale]} style={styles.label}>
         {t(title)}
-      </Text>
+      </SmallLabel>
       <CountBadge count={count} testID="tab-badge" style={styles.badge} />
     </Tappable>
   );

@@ -4,6 +4,7 @@ import {
   DeviceEventEmitter,
   Keyboard,
   Modal,
+  PixelRatio,
   Platform,
   ScrollView,
   View,
@@ -12,6 +13,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import {
   ConfirmDialog,
+  CountBadge,
   Field,
   MenuPanel,
   Overlay,
@@ -85,6 +87,19 @@ test('a panel keeps clear of the notch of a phone on its side', () => {
   );
   const stage = screen.getByTestId('panel').parent.parent;
   expect(stage).toHaveStyle({ paddingRight: 48, paddingLeft: 59 });
+});
+
+test('at double text size a count grows in a row, and stays small on an icon', () => {
+  const fontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
+  renderInApp(
+    <>
+      <CountBadge count={3} inRow />
+      <CountBadge count={4} />
+    </>,
+  );
+  fontScale.mockRestore();
+  expect(screen.getByText('3')).toHaveStyle({ fontSize: 24 });
+  expect(screen.getByText('4')).toHaveStyle({ fontSize: 14 });
 });
 
 describe('the keyboard', () => {

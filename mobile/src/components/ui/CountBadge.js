@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useStyles } from '../../theme';
-import Text from './Text';
+import SmallLabel from './SmallLabel';
 
 const MOST_SHOWN = 99;
+/** Any larger, and a badge would hide the icon that it sits on. */
+const LARGEST_ON_ICON = 14;
 
 /** How many things wait. It draws nothing for none. */
-export default function CountBadge({ count, style, testID }) {
+export default function CountBadge({ count, inRow = false, style, testID }) {
   const styles = useStyles(themedStyles);
   if (!count) return null;
   return (
     <View testID={testID} style={[styles.badge, style]}>
-      <Text variant="note" color="buttonLabel" strong centered>
+      <SmallLabel color="buttonLabel" largest={inRow ? Infinity : LARGEST_ON_ICON}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      </Text>
+      </SmallLabel>
     </View>
   );
 }

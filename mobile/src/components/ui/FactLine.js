@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { scaledLength, space, typography } from '../../theme';
@@ -5,7 +6,7 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** One fact, led by an icon that stays level with its first line. */
-export default function FactLine({ icon, color = 'textQuiet', ...text }) {
+function FactLine({ icon, color = 'textQuiet', ...text }) {
   return (
     <View style={styles.line}>
       <View style={[styles.icon, { height: scaledLength(typography.prose.lineHeight) }]}>
@@ -16,8 +17,10 @@ export default function FactLine({ icon, color = 'textQuiet', ...text }) {
   );
 }
 
+export default memo(FactLine);
+
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', gap: space.sm, maxWidth: '100%' },
   icon: { justifyContent: 'center' },
   fact: { flexGrow: 1 },
 });

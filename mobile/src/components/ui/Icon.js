@@ -1,9 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { useTheme } from '../../theme';
 
 /** Decoration: the control or the text beside it carries the name. */
-export default function Icon({ name, size = 20, color = 'textQuiet', style }) {
+function Icon({ name, size = 20, color = 'textQuiet', style }) {
   const { colors, tones } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -15,3 +16,5 @@ export default function Icon({ name, size = 20, color = 'textQuiet', style }) {
     />
   );
 }
+
+export default memo(Icon);

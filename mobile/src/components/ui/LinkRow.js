@@ -8,7 +8,7 @@ export default function LinkRow({ count, ...row }) {
     <TappableRow
       trailing={
         <>
-          <CountBadge count={count} />
+          <CountBadge count={count} inRow />
           <Icon name="chevron-right" color="caption" />
         </>
       }

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, useTheme } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Pill({ label, tone = 'neutral', icon, size = 'regular', style, testID }) {
+function Pill({ label, tone = 'neutral', icon, size = 'regular', style, testID }) {
   const { tones } = useTheme();
   return (
     <View
@@ -18,6 +19,8 @@ export default function Pill({ label, tone = 'neutral', icon, size = 'regular', 
     </View>
   );
 }
+
+export default memo(Pill);
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,10 +1,7 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { renderInApp } from '../../../test/renderInApp';
-import { readServerClock, setSiteClock } from '../../utils/siteClock';
-import { Button, DOUBLE_TAP_MS, InstantField, QueryState, SearchField, Text, ToastHost } from '.';
+import { Button, DOUBLE_TAP_MS, QueryState, SearchField, Text, ToastHost } from '.';
 
 const tap = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const rest = () => act(() => jest.advanceTimersByTime(DOUBLE_TAP_MS));
@@ -62,38 +59,6 @@ test('a search leaves out the pinyin that an iOS keyboard is still composing', (
     fireEvent(screen.getByLabelText('搜索'), 'change', { nativeEvent: { text } });
   }
   expect(onChange.mock.calls).toEqual([['云栖']]);
-});
-
-describe('a time is picked on the site’s clock', () => {
-  const serverTime = '2027-01-07T06:05:00.000Z';
-  const picked = new Date(2027, 0, 8, 0, 30);
-
-  async function openPicker() {
-    const onChange = jest.fn();
-    setSiteClock(readServerClock({ serverTime, utcOffsetMinutes: 480 }));
-    renderInApp(<InstantField label="处理时限" value={serverTime} onChange={onChange} />);
-    await tap('处理时限: 1月7日 14:05');
-    return onChange;
-  }
-
-  test('from the wheel on iOS', async () => {
-    const onChange = await openPicker();
-    act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, picked));
-    await tap('确定');
-    expect(onChange.mock.calls).toEqual([['2027-01-07T16:30:00.000Z']]);
-  });
-
-  test('from a day dialog and then a time dialog on Android', async () => {
-    const system = jest.replaceProperty(Platform, 'OS', 'android');
-    const open = jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange({}, picked));
-    const onChange = await openPicker();
-    system.restore();
-
-    expect(open.mock.calls.map(([{ mode }]) => mode)).toEqual(['date', 'time']);
-    expect(onChange.mock.calls).toEqual([['2027-01-07T16:30:00.000Z']]);
-  });
 });
 
 test.each([

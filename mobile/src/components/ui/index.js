@@ -38,6 +38,7 @@ export { default as SearchField } from './SearchField';
 export { default as SectionHeading } from './SectionHeading';
 export { default as Segments } from './Segments';
 export { default as SelectField } from './SelectField';
+export { default as SmallLabel } from './SmallLabel';
 export { default as Spinner } from './Spinner';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Tappable } from './Tappable';
