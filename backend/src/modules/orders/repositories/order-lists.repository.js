@@ -41,19 +41,27 @@ export class OrderListsRepository extends Repository {
     this.#changed(gt(revision, sql.placeholder('joinedAt'))),
   ).prepare('orders_changes');
 
+  // A filtered list is planned afresh, because the best index depends on the values.
+  #unfiltered = this.#latestOf(
+    sql.placeholder('propertyId'),
+    undefined,
+    sql.placeholder('count'),
+  ).prepare('orders_latest');
+
   /** The latest `count` orders that match. */
-  latest(scope, filters, count) {
-    const latestOf = (oneProperty, columns) =>
-      this.select(oneProperty, orders, columns)
-        .where(matching(filters))
-        .orderBy(...LATEST_FIRST)
-        .limit(count);
-    if (scope.propertyIds.length === 1) return latestOf(scope, LISTED_ORDER);
+  latest({ propertyIds }, filters, count) {
+    const condition = matching(filters);
+    if (propertyIds.length === 1) {
+      const [propertyId] = propertyIds;
+      return condition
+        ? this.#latestOf(propertyId, condition, count)
+        : this.#unfiltered.execute({ propertyId, count });
+    }
 
     // An index is in order only within a property, so take the latest of each and merge them.
     const chosenIds = sql`select candidate.id
-      from unnest(${arrayParam(scope.propertyIds)}::uuid[]) as property(id),
-        lateral ${latestOf(scopeOf(sql`property.id`), { id, receivedAt })} as candidate
+      from unnest(${arrayParam(propertyIds)}::uuid[]) as property(id),
+        lateral ${this.#latestOf(sql`property.id`, condition, count, { id, receivedAt })} as candidate
       order by candidate.received_at desc, candidate.id desc limit ${count}`;
     return this.unscoped
       .select(LISTED_ORDER)
@@ -90,6 +98,13 @@ export class OrderListsRepository extends Repository {
   async changes(propertyId, { reached, joinedAt }, count) {
     const changed = await this.#changes.execute({ propertyId, reached, joinedAt, count });
     return changed.sort((a, b) => a.revision - b.revision).slice(0, count);
+  }
+
+  #latestOf(propertyId, condition, count, columns = LISTED_ORDER) {
+    return this.select(scopeOf(propertyId), orders, columns)
+      .where(condition)
+      .orderBy(...LATEST_FIRST)
+      .limit(count);
   }
 
   #changed(condition) {
