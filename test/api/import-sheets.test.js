@@ -57,6 +57,7 @@ describe.each([
 test.each([
   '1001,王建国,13800138000,一线员工、管家,保洁，保安,WC；YQ',
   '1001.0,王建国,13800138000.0,Steward / Field staff,安保 保洁,yq wc',
+  '1 001,王建国,13.800.138.000,一线员工、管家,保洁、保安,WC、YQ',
   '="1001",王建国,\'13800138000,管家，一线员工，,"保洁\n安保",Willow Court、YQ',
   '１００１,王建国,\u202D13800138000\u202C,field|steward,cleaning;security,ＷＣ、ＹＱ',
   'lin,"Lin, ""Amy""",无,项目经理,/,云栖一、二期',
@@ -112,6 +113,8 @@ test.each([
     'sheet_problems',
     'into a date',
   ],
+  ['a code that stands for none', () => 'code,name\nNaN,Elm', 'sheet_problems', 'required'],
+  ['a control character', () => 'code,name\nZ1,\u001b[1mElm', 'sheet_problems', 'character'],
   ['a formula that failed', () => 'code,name\nZ1,#N/A', 'sheet_problems', 'formula'],
 ])('%s is refused with its cause', async (_name, makeSheet, code, cause) => {
   const { body } = await importSheet(admin, 'properties', await makeSheet()).catch(

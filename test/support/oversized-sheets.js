@@ -13,7 +13,8 @@ function endlessZip() {
   header.write('504b0304140008000800', 'hex');
   header.writeUInt16LE(name.length, 26);
   const megabyte = deflateRawSync(Buffer.alloc(MB, ' '), { finishFlush: constants.Z_SYNC_FLUSH });
-  return Buffer.concat([header, name, ...Array(4096).fill(megabyte)]);
+  const ending = Buffer.from('0300504b0708'.padEnd(36, '0'), 'hex');
+  return Buffer.concat([header, name, ...Array(4096).fill(megabyte), ending]);
 }
 
 const tooManyRows = () => manyRows('properties', LIMITS.importRows + 1);

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 
 import { requireDuty } from '../../../shared/access.js';
 import { Notices } from '../../../shared/db/notices.js';
-import { inThread } from '../sheets/in-thread.js';
+import { writeTemplate } from '../sheets/sheet-jobs.js';
 import { ImportService } from './import.service.js';
 
 const PROGRESS = 'import progress';
@@ -40,6 +40,6 @@ export class AdminImportService {
 
   template(actor, kind, locale) {
     requireDuty(actor, 'administer');
-    return inThread('writeTemplate', { kind, locale });
+    return writeTemplate({ kind, locale });
   }
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { Database } from '../../../shared/db/database.js';
 import { InstallationRepository } from '../../accounts/repositories/installation.repository.js';
-import { inThread } from '../sheets/in-thread.js';
+import { readRecords } from '../sheets/sheet-jobs.js';
 import { EquipmentImporter } from './equipment.importer.js';
 import { PasswordIssuer } from './password-issuer.js';
 import { PropertiesImporter } from './properties.importer.js';
@@ -39,7 +39,7 @@ export class ImportService {
   async #run(job) {
     const { kind, bytes, locale, actor, onProgress, signal } = job;
     const importer = this.importers[kind];
-    const sheet = await inThread('readRecords', { bytes, kind, locale }, signal);
+    const sheet = await readRecords({ bytes, kind, locale }, signal);
 
     async function planOrRefuse() {
       const plan = await importer.plan(sheet.records, job);

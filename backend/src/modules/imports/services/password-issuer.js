@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { oneTimePassword } from '../../../shared/one-time-password.js';
 import { PasswordHasher } from '../../../shared/password-hasher.js';
-import { inThread } from '../sheets/in-thread.js';
+import { writePasswords } from '../sheets/sheet-jobs.js';
 
 /** Of Node's four background threads, one stays free for sign-ins and photos. */
 const HASHES_AT_ONCE = 3;
@@ -33,7 +33,7 @@ export class PasswordIssuer {
       await onProgress({ stage: 'passwords', done: hashes.size, total: users.length });
     };
     const [workbook] = await Promise.all([
-      users.length > 0 ? inThread('writePasswords', { passwords, locale }, signal) : null,
+      users.length > 0 ? writePasswords({ passwords, locale }, signal) : null,
       pLimit(HASHES_AT_ONCE).map(users, hash),
     ]);
     return { passwords, workbook, hashes };

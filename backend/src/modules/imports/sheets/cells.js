@@ -1,6 +1,7 @@
 /** Marks that come along unseen when text is copied from a chat or a contact card. */
 const UNSEEN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const LIST_MARKS = /[,，、;；|/／\n]/;
+const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}(?:[,. ]\d{3})+)(?:[.,]00?)?$/;
 
 /** `problem` names an entry of `CELL_PROBLEMS`, which `values` fill. */
 export class CellProblem {
@@ -26,7 +27,8 @@ export const oneLine = (text) => text.replace(/\s+/g, (gap) => (/[\t\n\r]/.test(
 /** Undoes what spreadsheets and exports do to a code, an account name or a phone number. */
 export function identifierOf(text) {
   const bare = text.normalize('NFKC').replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
-  if (/^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/.test(bare)) return bare.replace(/,|\.0+$/g, '');
+  const [, whole] = WHOLE_NUMBER.exec(bare) ?? [];
+  if (whole) return whole.replace(/\D/g, '');
 
   const [, first, rest, exponent] = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i.exec(bare) ?? [];
   if (!first) return oneLine(bare);

@@ -1,23 +1,22 @@
-import { IMPORT_COLUMNS, LIMITS, Refusal } from '@lanetend/rules';
+import { LIMITS, Refusal } from '@lanetend/rules';
 
 import { CELL_READERS } from './cell-readers.js';
 import { CellProblem, columnLetters, isBlank, oneLine, textOf } from './cells.js';
 import { csvTables } from './csv-tables.js';
+import { formatOf } from './formats.js';
 import { chooseTable } from './headings.js';
-import { workbookTables } from './workbook-tables.js';
 
-const XLSX = '504b0304';
-/** An .xls file, or an .xlsx that has a password. */
-const COMPOUND_FILE = 'd0cf11e0';
-
-/** What offices write in a cell that has no value. */
-const NOTHING = /^([-–—/／]+|无|暂无|n\/a|null)$/i;
+/** What offices and exports write in a cell that has no value. */
+const NOTHING = /^([-–—/／]+|无|暂无|n\/a|N\/A|null|NULL|NaN)$/;
+const CONTROL_CHARACTER = /[^\P{Cc}\t\n\r]/u;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|SPILL|VALUE)!)$/;
 
-function tablesIn(bytes, kind) {
-  const signature = bytes.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE) throw new Refusal('sheet_unreadable');
-  return signature === XLSX ? workbookTables(bytes, kind) : csvTables(bytes, kind);
+async function tablesIn(bytes, kind) {
+  const format = formatOf(bytes);
+  if (format === 'compound') throw new Refusal('sheet_unreadable');
+  if (format === 'text') return csvTables(bytes, kind);
+  const { workbookTables } = await import('./workbook-tables.js');
+  return workbookTables(bytes, kind);
 }
 
 /** A row of a CSV file whose cells may have slipped from under their headings. */
@@ -37,7 +36,8 @@ function readCell(cell, { kind, column, locale }) {
   if (cell instanceof Date) throw new CellProblem('date_cell');
   const text = textOf(cell);
   if (FORMULA_ERROR.test(text)) throw new CellProblem('formula_error');
-  const isLeftOut = IMPORT_COLUMNS[kind][column].optional && NOTHING.test(text);
+  if (CONTROL_CHARACTER.test(text)) throw new CellProblem('bad_character');
+  const isLeftOut = column !== 'name' && NOTHING.test(text);
   return CELL_READERS[kind][column](isLeftOut ? '' : text, locale);
 }
 
@@ -46,7 +46,7 @@ function readCell(cell, { kind, column, locale }) {
  * fields of its good cells. `headings` says what the file calls each column.
  */
 export async function readRecords({ bytes, kind, locale }) {
-  const { headings, rows } = chooseTable(await tablesIn(Buffer.from(bytes), kind), kind, locale);
+  const { headings, rows } = chooseTable(await tablesIn(bytes, kind), kind, locale);
   const places = headings.places.map(([column, [place]]) => [column, place]);
   const titles = headings.cells.slice(0, LIMITS.importColumns).map((cell) => oneLine(textOf(cell)));
   const [records, problems] = [[], []];

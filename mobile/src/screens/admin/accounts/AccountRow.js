@@ -3,15 +3,14 @@ import { memo } from 'react';
 
 import { Card, Column, FactLine, Pill, Row, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { usePropertyLabel } from '../../../stores/propertyStore';
 
-function AccountRow({ person }) {
+function AccountRow({ person, propertyLabels }) {
   const { id, name, account, phone, roles, trades, propertyIds, active, mustChangePassword } =
     person;
   const { t, formatList } = useI18n();
   const navigation = useNavigation();
   const count = propertyIds.length;
-  const soleProperty = usePropertyLabel(count === 1 ? propertyIds[0] : null);
+  const soleProperty = count === 1 ? propertyLabels?.get(propertyIds[0]) : null;
   const wordsFor = (scope, values) =>
     formatList(values.map((value) => t(`vocabulary.${scope}.${value}`)));
 

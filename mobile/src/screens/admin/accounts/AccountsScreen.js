@@ -4,12 +4,11 @@ import { useState } from 'react';
 
 import { Button, EmptyState, QueryList, Row, Screen, SearchField } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { listAccounts } from '../../../lib/adminClient';
-import { usePagedRequest } from '../../../stores/requests';
+import { listAccounts, listAllProperties } from '../../../lib/adminClient';
+import { usePagedRequest, useRequest } from '../../../stores/requests';
+import { labelsOf } from '../../../utils/properties/labels';
 import ListHeader from '../ListHeader';
 import AccountRow from './AccountRow';
-
-const renderRow = ({ item }) => <AccountRow person={item} />;
 
 export default function AccountsScreen({ navigation }) {
   const { t } = useI18n();
@@ -20,6 +19,8 @@ export default function AccountsScreen({ navigation }) {
     { q, limit: LIMITS.page },
     { placeholderData: keepPreviousData },
   );
+  const properties = useRequest(listAllProperties).data?.items;
+  const labels = properties && labelsOf(properties);
   const add = () => navigation.navigate('AdminAccountForm');
   const isAlone = !q && !query.isPlaceholderData && query.items.length === 1;
 
@@ -50,7 +51,7 @@ export default function AccountsScreen({ navigation }) {
             <SearchField label={t('admin.accounts.search')} value={search} onChange={setSearch} />
           </ListHeader>
         }
-        renderItem={renderRow}
+        renderItem={({ item }) => <AccountRow person={item} propertyLabels={labels} />}
         empty={
           <EmptyState
             icon="account-search-outline"

@@ -15,9 +15,9 @@ export default function ImportFailure({ fileName, failure }) {
               <Column key={index} gap="xs" testID="import-problem">
                 <Text strong>
                   {t('admin.import.cell', { row, column })}
-                  {value ? <Text color="textQuiet">{` · ${value}`}</Text> : null}
+                  {value ? <Text color="danger">{` · ${value}`}</Text> : null}
                 </Text>
-                <Text color="danger">{message}</Text>
+                <Text color="textQuiet">{message}</Text>
               </Column>
             ))}
             {count > problems.length && (

@@ -1,11 +1,10 @@
-import { canHoldOrders, foldText } from '@lanetend/rules';
 import { useState } from 'react';
 
 import { FormField } from '../../../components/forms';
+import CandidatePanel from '../../../components/staff/CandidatePanel';
 import { SelectField } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { useWork } from '../../../stores/workStore';
-import SearchPanel from './SearchPanel';
 
 /** Who walks the route. A `saved` route may still name someone who has left. */
 export default function FormInspector({ propertyId, saved }) {
@@ -32,8 +31,9 @@ export default function FormInspector({ propertyId, saved }) {
             onPress={() => setPicking(true)}
           />
           {picking && (
-            <InspectorPanel
-              people={staff.filter((person) => canHoldOrders(person, propertyId))}
+            <CandidatePanel
+              title={t('admin.routes.assignee')}
+              orders={[{ propertyId }]}
               onChoose={({ id }) => {
                 onChange(id);
                 setPicking(false);
@@ -44,22 +44,5 @@ export default function FormInspector({ propertyId, saved }) {
         </>
       )}
     </FormField>
-  );
-}
-
-function InspectorPanel({ people, ...panel }) {
-  const { t, formatList } = useI18n();
-  const [search, setSearch] = useState('');
-  const items = people.filter(({ name }) => foldText(name).includes(foldText(search)));
-
-  return (
-    <SearchPanel
-      title={t('admin.routes.assignee')}
-      query={{ data: { items } }}
-      search={{ label: t('admin.routes.searchStaff'), value: search, onChange: setSearch }}
-      hintOf={({ trades }) => formatList(trades.map((trade) => t(`vocabulary.trade.${trade}`)))}
-      noneLine={t('admin.routes.noStaff')}
-      {...panel}
-    />
   );
 }

@@ -1,13 +1,10 @@
-import { cutText, LIMITS } from '@lanetend/rules';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { listEquipment } from '../../../lib/equipmentClient';
-import { usePagedRequest } from '../../../stores/requests';
-import SearchPanel from './SearchPanel';
+import EquipmentPanel from './EquipmentPanel';
 
 /** Links the item at the form's `path` to a piece of equipment, which names it if it has no name yet. */
 export default function ItemEquipment({ path, propertyId }) {
@@ -39,40 +36,12 @@ export default function ItemEquipment({ path, propertyId }) {
       {picking && (
         <EquipmentPanel
           propertyId={propertyId}
-          footer={
-            id && (
-              <Button
-                variant="quiet"
-                label={t('admin.routes.unlinkEquipment')}
-                onPress={() => link(null)}
-              />
-            )
-          }
+          chosenId={id}
           onChoose={link}
           onClose={() => setPicking(false)}
         />
       )}
     </>
-  );
-}
-
-function EquipmentPanel({ propertyId, ...panel }) {
-  const { t } = useI18n();
-  const [search, setSearch] = useState('');
-  const query = usePagedRequest(listEquipment, {
-    propertyId,
-    q: cutText(search, LIMITS.search) || null,
-  });
-
-  return (
-    <SearchPanel
-      title={t('admin.routes.linkEquipment')}
-      query={query}
-      search={{ label: t('equipment.search'), value: search, onChange: setSearch }}
-      hintOf={({ location, model }) => [location, model].filter(Boolean).join(' · ')}
-      noneLine={t('admin.routes.noEquipment')}
-      {...panel}
-    />
   );
 }
 
