@@ -36,6 +36,10 @@
       #root:empty {
         background: url('/mark.png') center / 72px no-repeat;
       }
+      /* Grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge, Icon, SmallLabel, Tappable } from '../components/ui';
+import { CappedText, CountBadge, Icon, Tappable } from '../components/ui';
 import { useI18n } from '../i18n';
 import { columnWidth, radius, useStyles } from '../theme';
 import { TABS } from './tabs';
@@ -49,9 +49,16 @@ function Tab({ name, title, icon, useCount = () => 0, selected, onPress }) {
       style={styles.tab}
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
-      <SmallLabel color={ink} largest={LARGEST_LABEL[locale]} style={styles.label}>
+      <CappedText
+        variant="note"
+        strong
+        centered
+        color={ink}
+        largest={LARGEST_LABEL[locale]}
+        style={styles.label}
+      >
         {t(title)}
-      </SmallLabel>
+      </CappedText>
       <CountBadge count={count} testID="tab-badge" style={styles.badge} />
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useStyles } from '../../theme';
-import SmallLabel from './SmallLabel';
+import CappedText from './CappedText';
 
 const MOST_SHOWN = 99;
 /** Any larger, and a badge would hide the icon that it sits on. */
@@ -13,9 +13,15 @@ export default function CountBadge({ count, inRow = false, style, testID }) {
   if (!count) return null;
   return (
     <View testID={testID} style={[styles.badge, style]}>
-      <SmallLabel color="buttonLabel" largest={inRow ? Infinity : LARGEST_ON_ICON}>
+      <CappedText
+        variant="note"
+        strong
+        centered
+        color="buttonLabel"
+        largest={inRow ? Infinity : LARGEST_ON_ICON}
+      >
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      </SmallLabel>
+      </CappedText>
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, textScale, useTheme } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import { TONE_ICONS } from './toneIcons';
+
+const LEAST_WIDTH = { line: 150, paragraph: 210 };
 
 /** A tinted strip. Its `action`, a button, stands beside the words while both fit. */
 export default function Notice({
@@ -17,6 +19,7 @@ export default function Notice({
   testID,
 }) {
   const { tones } = useTheme();
+  const leastWidth = LEAST_WIDTH[title && message ? 'paragraph' : 'line'] * textScale();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -24,7 +27,7 @@ export default function Notice({
       testID={testID}
       style={[styles.strip, { backgroundColor: tones[tone].tint }, style]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: leastWidth }]}>
         <Icon name={icon} color={tone} />
         <View style={styles.words}>
           {title ? (
@@ -51,6 +54,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.control,
   },
-  content: { flexDirection: 'row', flexGrow: 1, flexBasis: 150, gap: space.sm },
+  content: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: space.sm },
   words: { flex: 1, gap: 2 },
 });

@@ -2,8 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { height, space, useStyles } from '../../theme';
+import CappedText from './CappedText';
 import IconButton from './IconButton';
 import Text from './Text';
+
+/** Any larger, and a long word would break beside the buttons of a small phone. */
+const LARGEST_TITLE = 30;
 
 /** `caption` is a few words or an element of your own. `children` go under the title. */
 export default function ScreenHeader({ caption, title, onBack, action, children }) {
@@ -23,9 +27,9 @@ export default function ScreenHeader({ caption, title, onBack, action, children 
             ) : (
               caption
             )}
-            <Text role="heading" aria-level={1} variant="title">
+            <CappedText role="heading" aria-level={1} variant="title" largest={LARGEST_TITLE}>
               {title}
-            </Text>
+            </CappedText>
           </View>
           {action ? <View style={styles.action}>{action}</View> : null}
         </View>

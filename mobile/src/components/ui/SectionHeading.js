@@ -7,14 +7,16 @@ import Text from './Text';
 export default function SectionHeading({ title, count, action }) {
   return (
     <Row wrap style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="section">
-        {title}
-      </Text>
-      {count != null && (
-        <Text variant="lead" color="caption">
-          {count}
+      <Row style={styles.words}>
+        <Text role="heading" aria-level={2} variant="section">
+          {title}
         </Text>
-      )}
+        {count != null && (
+          <Text variant="lead" color="caption" style={styles.count}>
+            {count}
+          </Text>
+        )}
+      </Row>
       {action ? <View style={styles.action}>{action}</View> : null}
     </Row>
   );
@@ -22,5 +24,7 @@ export default function SectionHeading({ title, count, action }) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.sm },
+  words: { maxWidth: '100%' },
+  count: { flexShrink: 0 },
   action: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 export { default as BarChart } from './BarChart';
 export { default as Button } from './Button';
+export { default as CappedText } from './CappedText';
 export { default as Card, cardSurface } from './Card';
 export { default as CardList } from './CardList';
 export { default as CheckboxRow } from './CheckboxRow';
@@ -38,7 +39,6 @@ export { default as SearchField } from './SearchField';
 export { default as SectionHeading } from './SectionHeading';
 export { default as Segments } from './Segments';
 export { default as SelectField } from './SelectField';
-export { default as SmallLabel } from './SmallLabel';
 export { default as Spinner } from './Spinner';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Tappable } from './Tappable';

@@ -1,0 +1,22 @@
+import { expect, setTextSize, signIn, test } from './support/index.js';
+
+test.use({ locale: 'en-GB', viewport: { width: 320, height: 844 } });
+test.beforeEach(({ page }) => setTextSize(page, 200));
+
+test('a title of one long word stays on one line beside its buttons', async ({ page, office }) => {
+  await signIn(page, office.admin);
+  for (const path of ['/admin', '/admin/properties']) {
+    await page.goto(path);
+    const lines = await page
+      .getByRole('heading', { level: 1 })
+      .evaluate((title) => title.offsetHeight / parseFloat(getComputedStyle(title).lineHeight));
+    expect(lines).toBe(1);
+  }
+});
+
+test('a field of several lines grows to show all its text', async ({ page, people, t }) => {
+  await signIn(page, people.field, '/orders/new');
+  const field = page.getByRole('textbox', { name: t('vocabulary.orderField.description') });
+  await field.fill('Water is dripping from the ceiling by the lifts. '.repeat(4));
+  expect(await field.evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+});
