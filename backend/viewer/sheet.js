@@ -3,7 +3,9 @@ const MOST_PIXELS = 8_000_000;
 
 async function textOf(page) {
   const { items } = await page.getTextContent();
-  return items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+  const text = items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+  // A PDF may name a Chinese character by the radical that shares its glyph.
+  return text.replace(/\p{Radical}/gu, (radical) => radical.normalize('NFKC'));
 }
 
 /** One page of a PDF. It holds a picture only between `draw` and `release`. */

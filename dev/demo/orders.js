@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@lanetend/rules';
 
-import { act, raiseOrder } from '../../test/support/index.js';
+import { act, chargeOrder, raiseOrder } from '../../test/support/index.js';
 import { JOBS } from './jobs.js';
 import { uploadPicture } from './pictures.js';
 
@@ -21,6 +21,7 @@ const UNDER_WAY = [
   ['exit', 1380, STARTED],
   ['lift', 1700, [...STARTED, 'hold']],
   ['tap', 240, COMPLETED],
+  ['drain', 1500, [...COMPLETED, 'pay']],
   ['lights', 500, COMPLETED],
   ['bikes', 90, ['cancel']],
 ];
@@ -44,6 +45,18 @@ function stepsOf({ people }, job) {
   };
 }
 
+async function payByCode({ server, people: { steward } }, order) {
+  await server.confirmPayment((await chargeOrder(steward, order)).id);
+  return steward.get(`/orders/${order.id}`);
+}
+
+/** Returns the order as it then is. */
+async function takeStep(office, job, order, action) {
+  if (action === 'pay') return payByCode(office, order);
+  const [person, values] = await stepsOf(office, job)[action](order);
+  return act(person, order, action, values);
+}
+
 function plan(office, job, { ago, between, actions }) {
   const { worker, result, at = 'YQ', ...fields } = job;
   const propertyId = office.propertyIds[at];
@@ -57,8 +70,7 @@ function plan(office, job, { ago, between, actions }) {
   for (const [index, action] of actions.entries()) {
     // Dispatching and accepting are quick; the work itself takes longer.
     office.calendar.add(Math.round(ago - between * (index + 1) ** 2), async () => {
-      const [person, values] = await stepsOf(office, job)[action](order);
-      order = await act(person, order, action, values);
+      order = await takeStep(office, job, order, action);
     });
   }
 }

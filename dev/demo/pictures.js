@@ -43,9 +43,14 @@ async function draw(shapes) {
   return jpeg;
 }
 
-/** Uploads a drawing that stands in for a photo, and returns its id. */
-export async function uploadPicture(person, propertyId, type, { mended }) {
+/** A JPEG drawing that stands in for a photo. */
+export async function pictureOf(type, { mended }) {
   const shapes = SCENES[type].slice(0, mended ? 1 : 2).join('');
   if (!drawings.has(shapes)) drawings.set(shapes, await draw(shapes));
-  return (await uploadPhoto(person, propertyId, { file: drawings.get(shapes) })).id;
+  return drawings.get(shapes);
+}
+
+/** Returns the photo's id. */
+export async function uploadPicture(person, propertyId, type, state) {
+  return (await uploadPhoto(person, propertyId, { file: await pictureOf(type, state) })).id;
 }

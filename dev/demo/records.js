@@ -1,6 +1,7 @@
 import { shiftDay, siteDay } from '@lanetend/rules';
 
 import { addEquipment, decideContract, enterContract, makePdf } from '../../test/support/index.js';
+import { pictureOf } from './pictures.js';
 
 const EQUIPMENT = [
   ['YQ', '2号消防泵', 'XBD 8/30', '地下二层 消防泵房'],
@@ -30,6 +31,7 @@ const document = async (title, ...lines) => ({
 /** Returns the equipment of the first property, which its inspection route visits. */
 export async function addEquipmentRegister({ people, propertyIds }) {
   const added = [];
+  const photo = { title: '安装位置.jpg', file: await pictureOf('equipment', { mended: true }) };
   for (const [at, name, model, location] of EQUIPMENT) {
     const manual = await document(
       `${name}保养手册`,
@@ -38,7 +40,7 @@ export async function addEquipmentRegister({ people, propertyIds }) {
       '每月：紧固连接件，清洁表面。',
       '每年：由厂家全面检修。',
     );
-    const fields = { name, model, location, documents: [manual] };
+    const fields = { name, model, location, documents: [manual, photo] };
     added.push(await addEquipment(people.admin, propertyIds[at], fields));
   }
   return added.filter(({ propertyId }) => propertyId === propertyIds.YQ);

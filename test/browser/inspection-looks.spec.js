@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY } from '@lanetend/rules';
 
 import {
@@ -8,17 +10,8 @@ import {
   runTask,
   tasksOf,
 } from '../support/index.js';
-import {
-  button,
-  expect,
-  expectAccessible,
-  saveScreenshot,
-  setTextSize,
-  shown,
-  signIn,
-  test,
-} from './support/index.js';
-import { itemCards } from './support/inspections.js';
+import { button, expect, shown, signIn, testLooks } from './support/index.js';
+import { itemCards, runAddress } from './support/inspections.js';
 import { radio, shownPart } from './support/orders.js';
 
 const WORDS = {
@@ -41,71 +34,70 @@ const WORDS = {
   },
 };
 
-const LOOKS = [
-  { locale: 'zh-CN', colorScheme: 'light', width: 390, textSize: 100 },
-  { locale: 'en-GB', colorScheme: 'dark', width: 320, textSize: 100 },
-  { locale: 'zh-CN', colorScheme: 'dark', width: 320, textSize: 200 },
-  { locale: 'en-GB', colorScheme: 'light', width: 320, textSize: 200 },
-];
-
-for (const { locale, colorScheme, width, textSize } of LOOKS) {
-  test.describe(`${locale}, ${colorScheme}, ${width} wide, text at ${textSize}%`, () => {
-    test.use({ locale, colorScheme, viewport: { width, height: 844 } });
-
-    test('the inspection screens are accessible with long names', async ({
-      page,
-      server,
-      office,
-      t,
-    }) => {
-      const { property, routes, items, note } = WORDS[locale];
-      const { id } = await office.addProperty({ name: property });
-      const worker = await office.addPerson(['field', 'quality'], {
-        name: '王建国',
-        propertyIds: [id, office.property.id],
-      });
-      server.clock.advance(-DAY);
-      const long = await addRoute(office.admin, worker, { name: routes[0], items });
-      await runTask(worker, await addTask(office.admin, worker, { name: routes[1], items }), {
-        1: { abnormalType: 'safety' },
-        3: { abnormalType: 'leak' },
-      });
-      server.clock.advance(DAY);
-      const [task] = await tasksOf(worker, long);
-      const found = await recordResult(worker, task, 0, { abnormalType: 'leak', note });
-      await worker.post('/orders', findingOrderBody(found, 0));
-      await recordResult(worker, task, 3, { abnormalType: 'safety' });
-
-      async function check(name) {
-        await expectAccessible(page);
-        await saveScreenshot(page, `inspection-${locale}-${colorScheme}-${name}`);
-      }
-
-      await setTextSize(page, textSize);
-      await signIn(page, worker, '/inspection');
-      await expect(shownPart(page, 'task-row').first()).toContainText(routes[0]);
-      await check('1-tasks');
-
-      await shownPart(page, 'task-row').first().click();
-      await expect(itemCards(page)).toHaveCount(4);
-      await page.getByRole('heading', { name: routes[0] }).scrollIntoViewIfNeeded();
-      await check('2-run');
-      await radio(page, t('vocabulary.outcome.abnormal')).click();
-      await button(page, t('inspections.run.finish')).click();
-      await expect(page.getByTestId('item-problem')).toBeInViewport();
-      await check('3-blocked');
-
-      await button(page, t('common.back')).click();
-      await shown(page, t('vocabulary.allProperties')).click();
-      await shownPart(page, 'property-name').getByText(property).click();
-      await button(page, t('inspections.statistics.short')).click();
-      await expect(page.getByTestId('abnormal-chart').locator('svg').first()).toBeVisible();
-      await check('4-statistics');
-      await page
-        .getByRole('heading', { name: t('inspections.statistics.findings') })
-        .scrollIntoViewIfNeeded();
-      await expect(shownPart(page, 'finding').first()).toBeVisible();
-      await check('5-findings');
+testLooks(
+  'the inspection screens, with long names',
+  async ({ page, server, office, t, inspect, locale }) => {
+    const { property, routes, items, note } = WORDS[locale];
+    const { id } = await office.addProperty({ name: property });
+    const worker = await office.addPerson(['field', 'quality'], {
+      name: '王建国',
+      propertyIds: [id, office.property.id],
     });
-  });
-}
+    server.clock.advance(-DAY);
+    const long = await addRoute(office.admin, worker, { name: routes[0], items });
+    await runTask(worker, await addTask(office.admin, worker, { name: routes[1], items }), {
+      1: { abnormalType: 'safety' },
+      3: { abnormalType: 'leak' },
+    });
+    server.clock.advance(DAY);
+    const [task] = await tasksOf(worker, long);
+    const found = await recordResult(worker, task, 0, { abnormalType: 'leak', note });
+    await worker.post('/orders', findingOrderBody(found, 0));
+    await recordResult(worker, task, 3, { abnormalType: 'safety' });
+
+    await signIn(page, worker, '/inspection');
+    await expect(shownPart(page, 'task-row').first()).toContainText(routes[0]);
+    await inspect('inspection-tasks');
+
+    await shownPart(page, 'task-row').first().click();
+    await expect(itemCards(page)).toHaveCount(4);
+    await page.getByRole('heading', { name: routes[0] }).scrollIntoViewIfNeeded();
+    await inspect('inspection-run');
+    await radio(page, t('vocabulary.outcome.abnormal')).click();
+    await button(page, t('inspections.run.finish')).click();
+    await expect(page.getByTestId('item-problem')).toBeInViewport();
+    await inspect('inspection-blocked');
+
+    await button(page, t('common.back')).click();
+    await shown(page, t('vocabulary.allProperties')).click();
+    await shownPart(page, 'property-name').getByText(property).click();
+    await button(page, t('inspections.statistics.short')).click();
+    await expect(page.getByTestId('abnormal-chart').locator('svg').first()).toBeVisible();
+    await inspect('inspection-statistics');
+    await page.getByTestId('abnormal-chart').scrollIntoViewIfNeeded();
+    await inspect('inspection-chart');
+    await page
+      .getByRole('heading', { name: t('inspections.statistics.findings') })
+      .scrollIntoViewIfNeeded();
+    await shownPart(page, 'finding').first().scrollIntoViewIfNeeded();
+    await inspect('inspection-findings');
+  },
+);
+
+testLooks(
+  'the inspection screens, empty and offline',
+  async ({ page, context, people, t, inspect }) => {
+    await signIn(page, people.quality, runAddress({ id: randomUUID() }));
+    await inspect('inspection-gone', shown(page, t('inspections.run.gone.title')));
+    await page.goto('/inspection');
+    await inspect('inspection-none', shown(page, t('inspections.none.title')));
+
+    await button(page, t('inspections.statistics.short')).click();
+    await shown(page, t('inspections.statistics.none.title')).scrollIntoViewIfNeeded();
+    await inspect('inspection-statistics-none');
+    await context.setOffline(true);
+    await radio(page, t('vocabulary.abnormalType.leak')).click();
+    await shown(page, t('common.offlineLine')).scrollIntoViewIfNeeded();
+    await inspect('inspection-statistics-offline');
+  },
+);

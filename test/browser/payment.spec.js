@@ -1,8 +1,8 @@
-import { DAY, MINUTE, PERIODS, REFUSALS } from '@lanetend/rules';
+import { DAY, HOUR, MINUTE, PERIODS, REFUSALS } from '@lanetend/rules';
 
 import { startStandIn } from '../standin/index.js';
-import { act, openOffice, unpaidOrder } from '../support/index.js';
-import { button, expect, signIn, test } from './support/index.js';
+import { act, chargeOrder, openOffice, unpaidOrder } from '../support/index.js';
+import { button, expect, shown, signIn, test } from './support/index.js';
 import { tapRow } from './support/orderRows.js';
 import { chooseStep, shownPart } from './support/orders.js';
 import { expectLiveCode, expectOutcome, openPayment } from './support/payments.js';
@@ -238,6 +238,24 @@ test('a new amount ends the code, and money for the old one shows as needing rev
 
   await button(page, t('payments.backToOrder')).click();
   await expect(shownPart(page, 'payment-review')).toContainText(/¥50\.00.*¥80\.00/);
+});
+
+test('a payment that the bank takes back is never shown as a second one received', async ({
+  page,
+  server,
+  office,
+  people: { steward, manager },
+}) => {
+  const order = await unpaidOrder(office);
+  const payment = await chargeOrder(steward, order);
+  await server.confirmPayment(payment.id);
+  server.bank.tradeOf(payment.qrContent).state = 'REVERSE';
+  server.clock.advance(HOUR);
+  await server.runJobs('payments');
+
+  await signIn(page, manager, `/orders/${order.id}`);
+  await expect(shownPart(page, 'payment-review')).toContainText('¥50.00 已退回或撤销');
+  await expect(shown(page, '银行已退回或撤销 ¥50.00')).toHaveCount(1);
 });
 
 test('a bank that is down is named, and Retry gets the code', async ({

@@ -76,7 +76,7 @@ export default {
     reason: 'Comment',
     reasonHint: 'Say why, in at least %{least} characters.',
     final: 'The decision is final.',
-    offline: 'Deciding a contract needs a connection. Try again where there is a signal.',
+    offline: 'Deciding needs a connection.',
     decided: { approved: 'Contract approved', rejected: 'Contract rejected' },
     enter: 'Enter a contract',
     submit: 'Send for approval',

@@ -8,7 +8,7 @@ export default {
     openOrder: '查看工单',
     none: {
       title: '暂无巡检任务',
-      line: '分配给你的巡检路线，会在应巡检的当天显示在这里。',
+      line: '分配给你的路线，会在巡检当天显示在这里。',
       elsewhere: '其他项目还有 %{count} 个巡检任务。',
     },
     run: {

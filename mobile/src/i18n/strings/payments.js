@@ -19,7 +19,7 @@ export default {
     },
     advice: {
       paid: '款项已记入工单。',
-      review: '这笔款项与工单的应收不符，已通知项目经理。核实前请不要让住户再次付款。',
+      review: '银行的记录与工单的应收不符，已通知项目经理。核实前请不要让住户再次付款。',
       failed: '银行告知这笔付款没有成功。请重新生成收款码，让住户再试一次。',
       expired: '如果住户已经付款，工单会自动更新；否则请重新生成。',
       nothingOwed: '这张工单没有待收的款项。',
@@ -46,7 +46,7 @@ export default {
     advice: {
       paid: 'The payment is recorded on the order.',
       review:
-        'It does not match what the order is owed, and the managers have been told. Do not ask the resident to pay again yet.',
+        'The bank’s record does not match the order’s charge, and the managers have been told. Do not ask the resident to pay again yet.',
       failed:
         'The bank says it did not go through. Regenerate the code and ask the resident to try again.',
       expired:

@@ -2,7 +2,7 @@ import { formatYuan } from '@lanetend/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Card, Spinner, Text } from '../../components/ui';
+import { CappedText, Card, Notice, Spinner, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { PALETTES, radius, space } from '../../theme';
 
@@ -13,12 +13,14 @@ const QUIET_SHARE = 4 / 21;
 /** Some scanners read only dark on light, so the code ignores the dark theme. */
 const { text: INK, card: PAPER } = PALETTES.light.colors;
 const HURRY_SECONDS = 30;
+/** Any larger, and the highest amount would break in two on a small phone. */
+const LARGEST_AMOUNT_SIZE = 40;
 
 const countdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 /** What the resident looks at. Until there is `content`, it keeps the code's place. */
-export default function CodeCard({ amountCents, content, secondsLeft }) {
+export default function CodeCard({ amountCents, content, secondsLeft, isOutOfTouch }) {
   const { t } = useI18n();
   const side = Math.min(LARGEST_SIDE, useWindowDimensions().width - BESIDE_CODE);
   const frame = [styles.frame, { width: side, height: side }];
@@ -26,9 +28,9 @@ export default function CodeCard({ amountCents, content, secondsLeft }) {
 
   return (
     <Card>
-      <Text variant="figure" centered testID="payment-amount">
+      <CappedText variant="figure" largest={LARGEST_AMOUNT_SIZE} centered testID="payment-amount">
         {amount}
-      </Text>
+      </CappedText>
       {content ? (
         <>
           <View
@@ -61,9 +63,14 @@ export default function CodeCard({ amountCents, content, secondsLeft }) {
           <Spinner size="large" />
         </View>
       )}
-      <Text color="textQuiet" centered>
-        {t(content ? 'payments.scan' : 'payments.opening')}
-      </Text>
+      {/* Under the code, which must not move while it is being scanned. */}
+      {isOutOfTouch ? (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('payments.outOfTouch')} />
+      ) : (
+        <Text color="textQuiet" centered>
+          {t(content ? 'payments.scan' : 'payments.opening')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import AbsentOrderPage from '../../components/orders/AbsentOrderPage';
-import { Button, Notice, Screen, ScreenHeader } from '../../components/ui';
+import { Button, Screen, ScreenHeader } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useOrder } from '../../stores/useOrder';
 import { usePaymentCode } from '../../stores/usePaymentCode';
@@ -54,14 +54,12 @@ function PaymentPage({ order, navigation }) {
 
   return (
     <Screen testID="payment" width="narrow" header={header} footer={footer}>
-      {stage === 'live' && code.isOutOfTouch && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('payments.outOfTouch')} />
-      )}
       {stage === 'live' || stage === 'opening' ? (
         <CodeCard
           amountCents={(code.payment ?? order).amountCents}
           content={code.payment?.qrContent}
           secondsLeft={code.secondsLeft}
+          isOutOfTouch={code.isOutOfTouch}
         />
       ) : (
         <OutcomeCard stage={stage} order={order} failure={code.failure} />

@@ -11,6 +11,7 @@ export default function StatisticsFigures({ tasksDue, tasksDone, tasksDoneLate, 
     label: t(`vocabulary.abnormalType.${type}`),
     value: abnormalByType[type],
   }));
+  const findingCount = bars.reduce((sum, { value }) => sum + value, 0);
 
   return (
     <>
@@ -24,13 +25,14 @@ export default function StatisticsFigures({ tasksDue, tasksDone, tasksDoneLate, 
           { testID: 'finished-late', label: say('late'), value: tasksDoneLate },
         ]}
       />
-      <Card caption={say('byType')}>
-        <BarChart testID="abnormal-chart" label={say('byType')} bars={bars} />
-      </Card>
-      <SectionHeading
-        title={say('findings')}
-        count={bars.reduce((sum, { value }) => sum + value, 0)}
-      />
+      {findingCount > 0 && (
+        <>
+          <Card caption={say('byType')}>
+            <BarChart testID="abnormal-chart" label={say('byType')} bars={bars} />
+          </Card>
+          <SectionHeading title={say('findings')} count={findingCount} />
+        </>
+      )}
     </>
   );
 }
