@@ -45,24 +45,26 @@ export default function InspectionTasksScreen({ navigation }) {
     />
   );
 
+  const header = (
+    <>
+      <ScreenHeader
+        caption={<PropertySwitch />}
+        title={t('vocabulary.tab.inspection')}
+        action={statistics}
+      />
+      <DraftsBanner style={styles.banner} />
+    </>
+  );
+
   return (
-    <Screen
-      scroll={false}
-      header={
-        <ScreenHeader
-          caption={<PropertySwitch />}
-          title={t('vocabulary.tab.inspection')}
-          action={statistics}
-        />
-      }
-    >
+    <Screen scroll={false}>
       <CardList
         data={rows}
         getItemType={kindOf}
         renderItem={renderRow}
         // A new day's tasks arrive at the top, and must not be held out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        header={<DraftsBanner style={styles.banner} />}
+        header={header}
         onRefresh={refreshWork}
         empty={
           <FirstLoad>
