@@ -5,12 +5,8 @@ import path from 'node:path';
 const COMMAND = path.join(import.meta.dirname, '../../backend/bin/lanetend.js');
 const KEPT_CHARACTERS = 200_000;
 
-/** Runs the real `lanetend` with `env` as its only settings. `ended` gives `{ code, output }`. */
-export function runLanetend(args, env) {
-  const child = spawn(process.execPath, [COMMAND, ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+/** Collects what a process prints. `ended` gives `{ code, output }`. */
+export function follow(child) {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => {
@@ -22,9 +18,17 @@ export function runLanetend(args, env) {
   return { child, ended, output: () => output };
 }
 
-/** Starts `lanetend serve` and waits until it listens. `env` must name LANETEND_DATA_DIR. */
-export async function startServer(env) {
-  const { child, ended, output } = runLanetend(['serve'], env);
+/** Runs the real `lanetend` with `env` as its only settings, and follows it. */
+export const runLanetend = (args, env) =>
+  follow(
+    spawn(process.execPath, [COMMAND, ...args], {
+      env: { PATH: process.env.PATH, PORT: '0', ...env },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    }),
+  );
+
+/** Waits until a followed `lanetend serve` listens. */
+export async function untilServing({ child, ended, output }) {
   const address = () => /running at (\S+)\n/.exec(output())?.[1];
   while (!address()) {
     const result = await Promise.race([ended, once(child.stdout, 'data')]);
@@ -36,9 +40,13 @@ export async function startServer(env) {
     setupCode: /setup\?code=(\S+)/.exec(output())?.[1],
     pid: child.pid,
     output,
+    ended,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return ended;
     },
   };
 }
+
+/** `env` must name LANETEND_DATA_DIR. */
+export const startServer = (env) => untilServing(runLanetend(['serve'], env));
