@@ -4,6 +4,10 @@ import { fetchMessages, postMessagesRead } from '../lib/pushClient';
 import { send, usePagedRequest, useRequest } from './requests';
 import { useSession } from './sessionStore';
 
+let listInView = false;
+
+export const isReadingMessages = () => listInView;
+
 export const useUnreadCount = () => useRequest(fetchMessages, { limit: 1 }).data?.unreadCount ?? 0;
 
 /**
@@ -16,6 +20,13 @@ export function useMessages({ inView }) {
   const query = usePagedRequest(fetchMessages, { locale });
   const [newIds, setNewIds] = useState(() => new Set());
   const { items, dataUpdatedAt } = query;
+
+  useEffect(() => {
+    listInView = inView;
+    return () => {
+      listInView = false;
+    };
+  }, [inView]);
 
   useEffect(() => {
     const unreadIds = items.filter(({ read }) => !read).map(({ id }) => id);

@@ -8,6 +8,7 @@ import { Shelf } from '../offline/Shelf';
 import { coalesce } from '../utils/coalesce';
 import { linkOf, lookOf } from '../utils/messages';
 import { onChanceOfContact, onReconnection } from './connectionStore';
+import { isReadingMessages } from './messageStore';
 import { announce } from './noticeStore';
 import { hearChange, refreshWork } from './refreshStore';
 import { queryClient } from './requests';
@@ -48,7 +49,7 @@ function toastMessages(push) {
   let toastSoon;
   const stopHearing = push.onMessage((message) => {
     readScreensAgain();
-    if (message.read) return;
+    if (message.read || isReadingMessages()) return;
     if (performance.now() - lastAt > BURST_GAP) burst = [];
     lastAt = performance.now();
     burst.push(message);

@@ -1,5 +1,5 @@
 import { HARD_PROPERTIES, propertiesFromSetting } from '../../properties/names.js';
-import { expect, saveScreenshot, setTextSize, signIn } from '../support/index.js';
+import { expect, setTextSize, signIn } from '../support/index.js';
 import { choose, openPicker, rowOf, testWith } from './fixtures.js';
 import { surveyList } from './surveyList.js';
 
@@ -30,7 +30,6 @@ for (const locale of ['zh-CN', 'en-GB']) {
           await choose(page, LONGEST.code);
           await openPicker(page);
           await expect(rowOf(page, LONGEST.code)).toBeInViewport();
-          await saveScreenshot(page, `picker-${locale}-${screen.width}-${percent}`);
 
           const { problems, rows } = await surveyList(page);
           expect(problems).toEqual([]);

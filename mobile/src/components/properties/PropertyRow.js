@@ -38,7 +38,12 @@ export default function PropertyRow({ row, openCount, chosen, several, onPress }
         </Text>
       </View>
       {(chosen || several) && (
-        <Icon name={tickOf({ chosen, several })} size={22} color={chosen ? 'active' : 'outline'} />
+        <Icon
+          name={tickOf({ chosen, several })}
+          size={22}
+          color={chosen ? 'active' : 'outline'}
+          style={styles.tick}
+        />
       )}
     </Tappable>
   );
@@ -61,4 +66,6 @@ const themedStyles = ({ colors, tones }) =>
     },
     chosen: { backgroundColor: tones.active.tint, borderColor: colors.accent },
     words: { flex: 1, gap: 2 },
+    // At the top, where it is in view even when the row is taller than the screen.
+    tick: { alignSelf: 'flex-start', marginTop: space.sm },
   });

@@ -7,7 +7,12 @@ import { radius, space } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import PropertyPicker from './PropertyPicker';
 
-/** A header's caption: the property that filters every tab. A tap opens the picker. */
+const NO_BREAK = '\u00a0';
+
+/**
+ * A header's caption: the property that filters every tab. A tap opens the picker. The arrow is part
+ * of the text, so that the name has the header's whole width.
+ */
 export default function PropertySwitch({ testID }) {
   const { t } = useI18n();
   const [picking, setPicking] = useState(false);
@@ -23,9 +28,12 @@ export default function PropertySwitch({ testID }) {
         style={styles.opener}
       >
         <Text color="accentText" strong>
-          {name}
+          <Text color="accentText" strong>
+            {name}
+          </Text>
+          {NO_BREAK}
+          <Icon name="chevron-down" size={16} color="accentText" />
         </Text>
-        <Icon name="chevron-down" size={18} color="accentText" />
       </Tappable>
       {picking && (
         <PropertyPicker
@@ -43,10 +51,6 @@ const styles = StyleSheet.create({
   // The margins take back the room that the thumb needs and the eye does not.
   opener: {
     zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: 2,
     marginVertical: -space.md,
     paddingVertical: space.md,
     borderRadius: radius.inner,

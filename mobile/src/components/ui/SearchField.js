@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 
 import { useI18n } from '../../i18n';
+import { hasLargeText } from '../hasLargeText';
 import { isComposing, useCompositionEnd } from './composition';
 import Field from './Field';
 import IconButton from './IconButton';
 
 /** `onChange` hears finished text only, never what an input method is still composing. */
-export default function SearchField({ label, value, onChange, ...props }) {
+export default function SearchField({ label, placeholder = label, value, onChange, ...props }) {
   const { t } = useI18n();
   const input = useRef(null);
   const [unfinished, setUnfinished] = useState(null);
@@ -23,7 +24,8 @@ export default function SearchField({ label, value, onChange, ...props }) {
       ref={input}
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      // A placeholder cannot wrap.
+      placeholder={hasLargeText() ? t('common.search') : placeholder}
       icon="magnify"
       value={shown}
       onChange={({ nativeEvent }) =>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormPanel, FormText, useSchemaForm } from '../../components/forms';
+import PropertyLine from '../../components/properties/PropertyLine';
 import { Button, Notice, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useOnline } from '../../stores/connectionStore';
@@ -58,6 +59,7 @@ function DecisionPanel({ contract, decision, onClose }) {
       onClose={onClose}
     >
       <Text variant="lead">{contract.title}</Text>
+      {rejects && <PropertyLine id={contract.propertyId} />}
       {rejects ? (
         <FormText
           name="comment"

@@ -1,6 +1,7 @@
 import { formatYuan } from '@lanetend/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { hasLargeText } from '../../components/hasLargeText';
 import { Card, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { columnWidth, space, textScale, useStyles } from '../../theme';
@@ -17,9 +18,8 @@ export default function AssigneeTable({ people }) {
   const width = Math.min(useWindowDimensions().width, columnWidth.page);
   const isOneLine = width / textScale() >= ONE_LINE_FROM;
   const nameStyle = isOneLine ? styles.name : styles.nameAbove;
-  const cellStyle = isOneLine
-    ? styles.cell
-    : [styles.cellBelow, { minWidth: NARROWEST_CELL * textScale() }];
+  const wrappedStyle = hasLargeText() ? styles.cellAlone : styles.cellInGrid;
+  const cellStyle = isOneLine ? styles.cell : wrappedStyle;
 
   const columns = [
     [t('report.completed'), (person) => person.completed],
@@ -53,7 +53,7 @@ export default function AssigneeTable({ people }) {
             {columns.map(([label, read]) => (
               <View key={label} role="cell" accessible style={cellStyle}>
                 {!isOneLine && <Label>{label}</Label>}
-                <Text>{read(person)}</Text>
+                <Text style={cellStyle === styles.cellAlone && styles.atEnd}>{read(person)}</Text>
               </View>
             ))}
           </View>
@@ -78,5 +78,13 @@ const themedStyles = ({ colors }) =>
     name: { flex: 1.3 },
     cell: { flex: 1, alignItems: 'flex-end' },
     nameAbove: { width: '100%' },
-    cellBelow: { flexGrow: 1, flexBasis: '28%' },
+    cellInGrid: { flexGrow: 1, flexBasis: '28%', minWidth: NARROWEST_CELL * textScale() },
+    cellAlone: {
+      width: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: space.sm,
+    },
+    atEnd: { flexGrow: 1, textAlign: 'right' },
   });
