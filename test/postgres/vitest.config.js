@@ -7,6 +7,7 @@ export default defineConfig({
     ...base.test,
     include: ['test/{api,payments,postgres}/**/*.test.js'],
     exclude: [],
+    maxWorkers: 2,
     globalSetup: 'test/postgres/global-setup.js',
     reporters: ['default', ['json', { outputFile: 'reports/postgres.json' }]],
   },

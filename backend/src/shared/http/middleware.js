@@ -40,7 +40,7 @@ export function neverCache(_request, response, next) {
 /** The parser would refuse it too, but only after all of it had arrived. */
 function refuseAnnouncedExcess(request, _response, next) {
   const isTooLarge = request.get('Content-Length') > LIMITS.jsonBytes && request.is('json');
-  next(isTooLarge ? tooLarge(LIMITS.jsonBytes) : undefined);
+  next(isTooLarge && !request.complete ? tooLarge(LIMITS.jsonBytes) : undefined);
 }
 
 /** Unreadable JSON becomes a body that no schema takes, so that the sign-in is checked first. */
