@@ -276,7 +276,7 @@ export default {
       passwords: 'One-time passwords',
       passwordsLine:
         'They are shown only now. Save them and give each person theirs. Everyone chooses their own at first sign-in.',
-      savePasswords: 'Save the passwords',
+      savePasswords: 'Save passwords',
       passwordFile: 'One-time passwords.xlsx',
       done: 'Done',
       unsaved: 'The passwords are not saved',

@@ -20,6 +20,8 @@ import {
   useImport,
 } from '../../../stores/importStore';
 
+const [MAIN, LESSER] = [{ size: 'large' }, { variant: 'quiet' }];
+
 const renderPassword = ({ item }) => <PasswordCard {...item} />;
 
 export default function ImportResult({ header }) {
@@ -47,12 +49,6 @@ export default function ImportResult({ header }) {
         <>
           <SectionHeading title={t('admin.import.passwords')} count={passwords.length} />
           <Text color="textQuiet">{t('admin.import.passwordsLine')}</Text>
-          <Button
-            variant={wouldLose ? 'filled' : 'quiet'}
-            icon="tray-arrow-down"
-            label={t('admin.import.savePasswords')}
-            onPress={savePasswords}
-          />
         </>
       )}
     </Column>
@@ -63,12 +59,21 @@ export default function ImportResult({ header }) {
       header={header}
       scroll={false}
       footer={
-        <Button
-          size="large"
-          variant={wouldLose ? 'quiet' : 'filled'}
-          label={t('admin.import.done')}
-          onPress={wouldLose ? () => setAsking(true) : forgetImport}
-        />
+        <>
+          {passwords.length > 0 && (
+            <Button
+              {...(wouldLose ? MAIN : LESSER)}
+              icon="tray-arrow-down"
+              label={t('admin.import.savePasswords')}
+              onPress={savePasswords}
+            />
+          )}
+          <Button
+            {...(wouldLose ? LESSER : MAIN)}
+            label={t('admin.import.done')}
+            onPress={wouldLose ? () => setAsking(true) : forgetImport}
+          />
+        </>
       }
     >
       <CardList
@@ -76,6 +81,7 @@ export default function ImportResult({ header }) {
         keyExtractor={({ account }) => account}
         renderItem={renderPassword}
         header={summary}
+        tabIndex={0}
       />
       {asking && (
         <ConfirmDialog
