@@ -61,7 +61,13 @@ export async function startApp() {
 export async function chooseServer(typedAddress) {
   const serverUrl = originOf(typedAddress);
   if (!serverUrl) throw new LocalFailure('bad_address');
-  await checkHealth({ caller: { serverUrl } });
+  try {
+    await checkHealth({ caller: { serverUrl } });
+  } catch (cause) {
+    // A phone's refusal of plain HTTP looks like any other lost connection.
+    const mayBeRefused = cause.kind === 'unreachable' && serverUrl.startsWith('http:');
+    throw mayBeRefused ? new LocalFailure('plain_http', { cause }) : cause;
+  }
   await appShelf.set('serverUrl', serverUrl);
   useSession.setState({ serverUrl });
 }

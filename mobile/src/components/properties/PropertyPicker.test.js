@@ -11,6 +11,12 @@ import PropertyField from './PropertyField';
 import PropertyLine from './PropertyLine';
 import PropertySwitch from './PropertySwitch';
 
+// FlashList sets its content to the height that it has measured, which would read here as a limit.
+jest.mock('@shopify/flash-list', () => {
+  const { FlatList } = require('react-native');
+  return { FlashList: (props) => <FlatList {...props} initialNumToRender={20} /> };
+});
+
 const IOS_WINDOW = 'RNSFullWindowOverlay';
 
 const properties = HARD_PROPERTIES.map((property) => ({ ...property, id: property.code }));

@@ -7,6 +7,7 @@ export default {
     camera_failed: '相机无法打开，可能正被其他应用使用。',
     camera_insecure: '浏览器只允许 HTTPS 网页使用相机。请改用手机应用，或请管理员开通 HTTPS。',
     bad_address: '请输入服务器地址，如 lanetend.example.com。',
+    plain_http: '连不上这个地址。手机通常只允许 HTTPS，请向管理员索取 https:// 开头的地址。',
     drafts_waiting: '还有未提交的记录。',
     already_sent: '这条记录可能已送达，不能再直接修改。请在工单里补充备注。',
     property_fixed: '这张工单不能再更换项目。',
@@ -22,6 +23,8 @@ export default {
     camera_insecure:
       'A browser lets only HTTPS pages use the camera. Use the phone app, or ask your administrator to set up HTTPS.',
     bad_address: 'Enter the server’s address, such as lanetend.example.com.',
+    plain_http:
+      'This address cannot be reached. Most phones allow only HTTPS: ask your administrator for an https:// address.',
     drafts_waiting: 'Some drafts have not been submitted.',
     already_sent:
       'The office may already have this, so it cannot be changed. Add a comment to the order instead.',

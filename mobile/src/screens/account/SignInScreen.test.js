@@ -29,3 +29,13 @@ test('a phone with no server asks for the address, and checks it before it offer
   await screen.findByTestId('sign-in-account', {}, PATIENCE);
   expect(screen.getByText('https://office.example.com')).toBeOnTheScreen();
 });
+
+test('a plain HTTP address that cannot be reached is put down to the lack of HTTPS', async () => {
+  useSession.setState({ phase: 'signedOut', asksForServer: true, serverUrl: null });
+  checkHealth.mockRejectedValueOnce({ kind: 'unreachable' });
+  renderInApp(<SignInScreen />);
+
+  fireEvent.changeText(screen.getByLabelText('服务器地址'), 'http://office.example.com:3000');
+  await connect();
+  expect(await screen.findByText(/只允许 HTTPS/, {}, PATIENCE)).toBeOnTheScreen();
+});
