@@ -25,7 +25,8 @@ function createEntryMaker(dictionary) {
     const glyphs = glyphsOf(property.name);
     const code = property.code.toLowerCase();
     const name = glyphs.map(({ text }) => text).join('');
-    return { property, glyphs, name, code, sortKey: sortKeyOf(glyphs, code) };
+    const letters = glyphs.flatMap(({ anyhow }) => anyhow).join('');
+    return { property, glyphs, name, letters, code, sortKey: sortKeyOf(glyphs, code) };
   });
 }
 

@@ -14,17 +14,25 @@ const EXACT = 0;
 const WHOLE = 1;
 const SCATTERED = 12;
 
-const STRICT_WAYS = ['written', 'spelled', 'initials'];
+const PINYIN_WAYS = ['spelled', 'initials'];
+const STRICT_WAYS = ['written', ...PINYIN_WAYS];
 const NO_RUNS = [];
 
 const costOf = (kind, { start }) => COSTS[kind][start === 0 ? 0 : 1];
 
-function matchName({ glyphs }, word) {
-  const loose = findRun(glyphs, word, 'anyhow');
+/** A quick way to rule out most names. */
+function hasLettersOf(letters, word) {
+  for (let at = word.length - 1; at >= 0; at -= 1) if (!letters.includes(word[at])) return false;
+  return true;
+}
+
+function matchName({ glyphs, name, letters }, word) {
+  const loose = hasLettersOf(letters, word) && findRun(glyphs, word, 'anyhow');
   if (!loose) return null;
   const best = { cost: costOf('anyhow', loose), nameRuns: [loose], codeRuns: NO_RUNS };
-  for (const way of STRICT_WAYS) {
-    const run = COSTS[way][0] < best.cost && findRun(glyphs, word, way);
+  for (const way of hasLettersOf(name, word) ? STRICT_WAYS : PINYIN_WAYS) {
+    // No strict match can start before the loose one.
+    const run = costOf(way, loose) < best.cost && findRun(glyphs, word, way);
     if (!run || costOf(way, run) >= best.cost) continue;
     best.cost = costOf(way, run);
     best.nameRuns = [run];
