@@ -3,10 +3,10 @@ import sharp from 'sharp';
 const GAP = 12;
 const WIDEST_ROW = 3000;
 
-/** Lays picture files out in rows, the narrowest first, and saves them as one. */
-export async function joinPictures(files, sheetFile) {
+/** Lays pictures out in rows, the narrowest first, and saves them as one. */
+export async function joinPictures(inputs, sheetFile) {
   const pictures = await Promise.all(
-    files.map(async (input) => ({ input, ...(await sharp(input).metadata()) })),
+    inputs.map(async (input) => ({ input, ...(await sharp(input).metadata()) })),
   );
   const placed = [];
   const sheet = { width: 0, height: 0, channels: 3, background: 'grey' };
