@@ -105,7 +105,7 @@ describe('staff', () => {
     });
   });
 
-  test('keep what has no column, and lose what has an empty cell', async () => {
+  test('keep what has no column or an empty cell, and lose what has a dash', async () => {
     const { id, account } = await office.addPerson('field', {
       phone: '13800138002',
       trades: ['cleaning'],
@@ -115,11 +115,14 @@ describe('staff', () => {
     expect(await admin.get(`/admin/users/${id}`)).toMatchObject({
       account,
       name: 'Renamed',
-      phone: null,
+      phone: '13800138002',
       trades: ['cleaning'],
       active: false,
       mustChangePassword: false,
     });
+
+    await staff(`${account},Renamed,-,field,Willow Court`);
+    expect(await admin.get(`/admin/users/${id}`)).toMatchObject({ phone: null });
   });
 
   test('who lose the field role give up their orders, and phones learn of it', async () => {

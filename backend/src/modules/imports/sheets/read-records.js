@@ -1,4 +1,4 @@
-import { LIMITS, Refusal } from '@lanetend/rules';
+import { IMPORT_COLUMNS, LIMITS, Refusal } from '@lanetend/rules';
 
 import { CELL_READERS } from './cell-readers.js';
 import { CellProblem, columnLetters, isBlank, oneLine, textOf } from './cells.js';
@@ -35,6 +35,8 @@ function misalignment({ cells, hasOpenQuote }, headings) {
 function readCell(cell, { kind, column, locale }) {
   if (cell instanceof Date) throw new CellProblem('date_cell');
   const text = textOf(cell);
+  // A workbook's merged cells and failed formulas also read as empty, so that must clear nothing.
+  if (text === '' && IMPORT_COLUMNS[kind][column].optional) return {};
   if (FORMULA_ERROR.test(text)) throw new CellProblem('formula_error');
   if (CONTROL_CHARACTER.test(text)) throw new CellProblem('bad_character');
   const isLeftOut = column !== 'name' && NOTHING.test(text);
