@@ -1,11 +1,11 @@
-import { Refusal, SECOND } from '@lanetend/rules';
-import { StandardSchemaValidationPipe } from '@nestjs/common';
+import { SECOND } from '@lanetend/rules';
 import { NestFactory } from '@nestjs/core';
 
 import { AppModule } from './app.module.js';
 import { SignInGuard } from './modules/accounts/controllers/sign-in.guard.js';
 import { NOTIFY_PATH } from './modules/payments/bank/bank-gateway.js';
 import { readNotificationBody } from './modules/payments/controllers/notification-body.js';
+import { InputPipe } from './shared/http/input.pipe.js';
 import {
   compressReplies,
   neverCache,
@@ -42,11 +42,7 @@ export async function createApp({ settings, database, logger, overrides }) {
 
   app.setGlobalPrefix('api');
   app.useGlobalGuards(app.get(UploadSizeGuard), app.get(SignInGuard));
-  app.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: (issues) => new Refusal('invalid', { issues }),
-    }),
-  );
+  app.useGlobalPipes(new InputPipe());
   app.useGlobalFilters(new RefusalFilter(logger));
   serveOpenApi(app);
 

@@ -9,6 +9,7 @@ import {
   callerOf,
   orderBody,
   outcomeOf,
+  photoUploadOf,
   raiseOrder,
   uploadPhoto,
 } from '../support/index.js';
@@ -17,7 +18,7 @@ import { officeForThisFile } from './test-office.js';
 const { server, office } = await officeForThisFile();
 const { admin, property } = office;
 const stranger = callerOf(server.url);
-const order = await raiseOrder(admin);
+const order = await raiseOrder(admin, { amountCents: 5000 });
 
 const postRaw = (caller, path, body, type = 'application/json') =>
   caller.call('POST', path, { body, headers: { 'Content-Type': type } });
@@ -67,6 +68,7 @@ test.each([
   ['comment', {}, ['note']],
   ['dispatch', {}, ['assigneeId']],
   ['edit', { changes: {} }, ['changes']],
+  ['reprice', { changes: { amountCents: null } }, ['changes.amountCents']],
   ['accept', { baseUpdatedAt: null }, ['baseUpdatedAt']],
 ])('the action %s with %j is refused, naming the field', async (action, fields, names) => {
   const body = actionBody(order, action, fields);
@@ -86,10 +88,24 @@ test.each([
   expectInvalid(await admin.call('GET', '/orders', { query }), [name]);
 });
 
-test.each(['/orders/42', '/photos/%00', '/orders/%FF', '/orders?q=a&q=b', '/orders/changes'])(
-  'GET %s is invalid',
-  async (path) => expect(await outcomeOf(admin.get(path))).toBe('invalid'),
-);
+test.each([
+  ['/orders/42', 'id'],
+  ['/photos/%00', 'id'],
+  ['/orders/%FF', 'request'],
+  ['/orders?q=a&q=b', 'q'],
+  ['/orders/changes', 'propertyId'],
+  ['/admin/import/residents/template', 'kind'],
+])('GET %s is refused, naming its %s', async (path, name) => {
+  expectInvalid(await admin.call('GET', path), [name]);
+});
+
+test.each([
+  ['picture', Buffer.from('a second file')],
+  ['takenAt', 'x'.repeat(5000)],
+])('a form that cannot be read past its %s is refused, naming it', async (name, value) => {
+  const body = await photoUploadOf(property.id, { [name]: value });
+  expectInvalid(await admin.call('POST', '/photos', { body }), [name]);
+});
 
 test.each([
   ['broken JSON', '{"id":'],
@@ -137,6 +153,12 @@ test.each([
     headers: { 'Accept-Language': language },
   });
   expect(body.fields).toEqual({ location: message });
+});
+
+test('a photo that has gone from the disk is the server’s fault, not an unknown record', async () => {
+  const { remoteUrl } = await uploadPhoto(admin, property.id);
+  vi.spyOn(server.app.get(FileStore), 'pathOf').mockReturnValueOnce(`${server.dataDir}/gone`);
+  expect(await outcomeOf(admin.get(remoteUrl))).toBe('internal');
 });
 
 test('a full disk is named as the cause', async () => {

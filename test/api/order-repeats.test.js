@@ -42,8 +42,21 @@ describe('a repeated write', () => {
       id: body.id.toUpperCase(),
       location: ` ${body.location} `,
       customerName: null,
+      photoIds: [],
     };
     expect(await worker.post('/orders', respelled)).toEqual(order);
+  });
+
+  test.each(['comment', 'remind'])('is known as a %s whatever base it names', async (action) => {
+    const order = await raiseOrder(admin);
+    const body = actionBody(order, action, { note: 'Any news?' });
+    const first = await send(worker, order, body);
+    for (const base of [{ baseUpdatedAt: '' }, { afterEventId: randomUUID() }]) {
+      expect(await send(worker, order, { ...body, ...base })).toMatchObject({
+        status: 201,
+        body: first.body,
+      });
+    }
   });
 
   test('succeeds even when its author could no longer take the action', async () => {

@@ -1,6 +1,8 @@
 import { MINUTE } from '@lanetend/rules';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { PropertiesService } from '#backend/modules/accounts/services/properties.service.js';
+
 import { startStandIn } from '../standin/index.js';
 import { callerOf, openOffice, outcomeOf, raiseOrder } from '../support/index.js';
 
@@ -24,6 +26,14 @@ test('the setup code works once, is not spent by a refusal, and gives every role
   const { admin, property } = await Promise.any(attempts);
   expect(admin.roles).toHaveLength(6);
   expect((await admin.get('/admin/properties')).items).toEqual([property]);
+});
+
+test('the first account joins a property that was imported before it', async () => {
+  const server = await newServer();
+  const imported = await server.app.get(PropertiesService).add({ name: 'Imported', code: 'YQ' });
+  const { admin, property } = await openOffice(server, { property: { code: 'yq' } });
+  expect(property).toEqual(imported);
+  expect((await admin.get('/admin/properties')).items).toEqual([imported]);
 });
 
 test('the setup code cannot be guessed at', async () => {

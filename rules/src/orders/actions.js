@@ -42,8 +42,8 @@ const withDeadline = ({ order, input: { changes }, now }) => ({
 });
 
 function newCharge({ order, input: { changes } }) {
-  const isPaid = changes.isPaid ?? true;
-  return { isPaid, amountCents: isPaid ? (changes.amountCents ?? order.amountCents) : null };
+  const { isPaid = true, amountCents = order.amountCents } = changes;
+  return { isPaid, amountCents: isPaid ? amountCents : null };
 }
 
 /**

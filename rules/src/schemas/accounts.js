@@ -31,9 +31,9 @@ export const propertyPatch = propertyInput.partial();
 export const userInput = z.object({
   ...identity,
   roles: field.setOf(field.choice(ROLES), ROLES.length).min(1, 'choose_some'),
-  trades: field.setOf(field.choice(ORDER_TYPES), ORDER_TYPES.length).optional(),
+  trades: field.omittable(field.setOf(field.choice(ORDER_TYPES), ORDER_TYPES.length)),
   propertyIds: field.setOf(field.id, LIMITS.propertiesPerUser),
-  active: field.flag.optional(),
+  active: field.omittable(field.flag),
 });
 export const userPatch = userInput.partial();
 
@@ -43,9 +43,10 @@ export const serverAddressInput = z.object({ address: field.text(LIMITS.note) })
 
 export const signInInput = z.object({ account: field.text(LIMITS.name), password: typedSecret });
 
-export const preferencesPatch = z
-  .object({ locale: field.choice(LOCALES), theme: field.choice(THEMES) })
-  .partial();
+export const preferencesPatch = z.object({
+  locale: field.omittable(field.choice(LOCALES)),
+  theme: field.omittable(field.choice(THEMES)),
+});
 
 export const passwordChangeInput = z
   .object({ currentPassword: typedSecret, newPassword: password })

@@ -6,7 +6,7 @@ import * as field from './fields.js';
 
 export const contractInput = field.inDayOrder(
   z.object({
-    id: field.id.optional(),
+    id: field.omittable(field.id),
     propertyId: field.id,
     title: field.text(LIMITS.name),
     counterparty: field.text(LIMITS.name),
@@ -14,7 +14,7 @@ export const contractInput = field.inDayOrder(
     startDate: field.day,
     endDate: field.day,
     approverId: field.id,
-    fileIds: field.fileIds.optional(),
+    fileIds: field.fileIds,
   }),
   'startDate',
   'endDate',

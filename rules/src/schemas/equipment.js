@@ -4,11 +4,11 @@ import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
 export const equipmentInput = z.object({
-  id: field.id.optional(),
+  id: field.omittable(field.id),
   propertyId: field.id,
   name: field.text(LIMITS.name),
   model: field.optionalText(LIMITS.name),
   location: field.optionalText(LIMITS.location),
-  fileIds: field.fileIds.optional(),
+  fileIds: field.fileIds,
 });
 export const equipmentPatch = equipmentInput.omit({ id: true }).partial();

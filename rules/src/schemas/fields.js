@@ -26,6 +26,13 @@ export const optionalText = (limit) =>
     .overwrite((value) => value || null)
     .optional();
 
+/** For a field that cannot be emptied: `null` counts as left out. */
+export const omittable = (schema) =>
+  schema
+    .nullable()
+    .overwrite((value) => value ?? undefined)
+    .optional();
+
 export const id = z.guid(absentOr('malformed')).toLowerCase();
 
 export const flag = z.boolean(absentOr('malformed'));
@@ -65,4 +72,4 @@ export const inDayOrder = (schema, startField = 'from', endField = 'to') =>
 
 export const note = optionalText(LIMITS.note);
 export const photoIds = setOf(id, LIMITS.photos);
-export const fileIds = setOf(id, LIMITS.attachments);
+export const fileIds = omittable(setOf(id, LIMITS.attachments));

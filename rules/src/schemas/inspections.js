@@ -34,7 +34,7 @@ const routeFields = z.object({
     .array(z.object({ name: field.text(LIMITS.name), equipmentId: field.id.nullish() }))
     .min(1, 'items_required')
     .max(LIMITS.routeItems, 'too_many_items'),
-  active: field.flag.optional(),
+  active: field.omittable(field.flag),
 });
 
 export const routeInput = routeFields.refine(

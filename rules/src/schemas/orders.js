@@ -34,11 +34,12 @@ const contentOf = (action) => ({
   ...ORDER_ACTIONS[action].needs,
 });
 
+const baseFields = { baseUpdatedAt: field.instant.nullish(), afterEventId: field.id.nullish() };
+
 const inputOf = (action) =>
   z.object({
     ...contentOf(action),
-    baseUpdatedAt: field.instant.nullish(),
-    afterEventId: field.id.nullish(),
+    ...(!isAside(action) && baseFields),
     at: field.instant.nullish(),
   });
 

@@ -20,4 +20,4 @@ export const SignInId = fromRequest((request) => request.signInId);
 
 export const Locale = fromRequest(localeOf);
 
-export const PathId = (name = 'id') => Param(name, { schema: field.id });
+export const PathId = () => Param('id', { schema: field.id });

@@ -15,7 +15,9 @@ function asRefusal(error, request) {
     return tooLarge(request.uploadLimit ?? LIMITS.jsonBytes);
   }
   // An upload that its sender broke off is no fault of the server's.
-  return new Refusal(status < 500 || request.readableAborted ? 'invalid' : 'internal');
+  if (status >= 500 && !request.readableAborted) return new Refusal('internal');
+  // The reader of multipart forms says which field it stopped at.
+  return Refusal.ofField(error.cause?.field ?? 'request', 'malformed');
 }
 
 /** Answers every error in the API's one format, in the caller's language. */

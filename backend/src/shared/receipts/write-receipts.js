@@ -14,8 +14,10 @@ const withSortedKeys = (_key, value) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
+const isBlank = (value) => value == null || value.length === 0;
+
 const withoutBlanks = (input) =>
-  Object.fromEntries(Object.entries(input).filter(([, value]) => value != null));
+  Object.fromEntries(Object.entries(input).filter(([, value]) => !isBlank(value)));
 
 /** Makes a write safe to repeat, by the id that its sender gave it. */
 @Injectable()

@@ -72,8 +72,8 @@ export class AccountsService {
     }));
   }
 
-  async setPreferences(user, preferences) {
-    return Object.keys(preferences).length > 0 ? this.users.change(user.id, preferences) : user;
+  async setPreferences(user, { locale, theme }) {
+    return locale || theme ? this.users.change(user.id, { locale, theme }) : user;
   }
 
   #revise(id, patchFor) {

@@ -25,6 +25,10 @@ export class PropertiesService {
     return this.properties.listAll();
   }
 
+  findByCode(code) {
+    return this.properties.findByCode(code);
+  }
+
   /** The scope's properties, with all that a phone needs to tell what it must fetch again. */
   async overview(scope) {
     return {

@@ -47,7 +47,9 @@ export class SetupService {
       if (!setupCode) throw new Refusal('bad_setup_code');
       await this.installation.spendSetupCode();
 
-      const { id } = await this.properties.add(property);
+      // Properties may have been imported on the command line before anyone had an account.
+      const { id } =
+        (await this.properties.findByCode(property.code)) ?? (await this.properties.add(property));
       const user = await this.accounts.add({
         ...identity,
         passwordHash,

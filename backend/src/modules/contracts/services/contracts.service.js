@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { canApproveContracts, decisionRefusal, Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
@@ -81,19 +83,23 @@ export class ContractsService {
     return contract;
   }
 
-  async #add(actor, { fileIds = [], ...fields }) {
+  async #add(actor, { id = randomUUID(), fileIds = [], ...fields }) {
+    await this.files.attach(actor, fileIds, { ownerType: 'contract', owner: { ...fields, id } });
+
     const roster = await this.staff.rosterOf(fields.propertyId);
-    const approver = roster.filter(canApproveContracts).find(({ id }) => id === fields.approverId);
+    const approver = roster
+      .filter(canApproveContracts)
+      .find((user) => user.id === fields.approverId);
     if (!approver) throw new Refusal('bad_approver');
 
     const contract = await this.contracts.add({
       ...fields,
+      id,
       creatorId: actor.id,
       creatorName: actor.name,
       approverName: approver.name,
       createdAt: this.clock.instant(),
     });
-    await this.files.attach(actor, fileIds, { ownerType: 'contract', owner: contract });
     await this.messages.tellApprover(contract, actor);
     return contract;
   }

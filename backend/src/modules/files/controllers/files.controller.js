@@ -42,6 +42,6 @@ export class FilesController {
   async read(actor, id, response) {
     const file = await this.files.open(actor, id);
     response.set('Content-Disposition', contentDisposition(fileNameOf(file), { type: 'inline' }));
-    sendStoredFile(response, file);
+    await sendStoredFile(response, file);
   }
 }

@@ -57,13 +57,13 @@ export class RoutesService {
     return { ...route, items: await this.items.withEquipmentNames(route) };
   }
 
-  add(actor, input) {
+  add(actor, { active = true, ...input }) {
     const scope = narrowScope(actor, input.propertyId);
     requireDuty(actor, 'administer');
     return this.database.transaction(async () => {
       await this.properties.lock(scope);
-      await this.#checkAssignee(input);
-      const route = { active: true, ...input, items: await this.items.forRoute(input) };
+      const route = { ...input, active, items: await this.items.forRoute(input) };
+      await this.#checkAssignee(route);
       const { id } = await this.routes.add(this.#scheduled(route));
       return this.#readCaughtUp(scope, id);
     });
@@ -79,14 +79,15 @@ export class RoutesService {
       await this.properties.lock(scope);
       // The days up to now belong to the route as it was.
       const before = await this.#readCaughtUp(scope, id);
-      const route = parseInput(routeInput, { ...before, ...patch });
+      const active = patch.active ?? before.active;
+      const route = parseInput(routeInput, { ...before, ...patch, active });
       if (route.propertyId !== propertyId) throw Refusal.ofField('propertyId', 'property_fixed');
+      const items = patch.items ? await this.items.forRoute(route) : before.items;
 
       const changesHands = route.assigneeId !== before.assigneeId;
-      if (changesHands || (route.active && !before.active)) await this.#checkAssignee(route);
+      if (changesHands || (active && !before.active)) await this.#checkAssignee(route);
       if (changesHands) await this.tasks.handOverUnfinished(id, route.assigneeId);
 
-      const items = patch.items ? await this.items.forRoute(route) : before.items;
       await this.routes.change(id, this.#scheduled({ ...route, items }));
       return this.#readCaughtUp(scope, id);
     });

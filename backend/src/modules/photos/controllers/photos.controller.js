@@ -27,13 +27,13 @@ export class PhotosController {
   @Documented('Read a photo as it was uploaded', 'image/*')
   @Bind(Actor(), PathId(), Res())
   async original(actor, id, response) {
-    sendStoredFile(response, await this.photos.original(actor, id));
+    await sendStoredFile(response, await this.photos.original(actor, id));
   }
 
   @Get(':id/thumbnail')
   @Documented('Read a small upright copy of a photo', 'image/jpeg')
   @Bind(Actor(), PathId(), Res())
   async thumbnail(actor, id, response) {
-    sendStoredFile(response, await this.photos.thumbnail(actor, id));
+    await sendStoredFile(response, await this.photos.thumbnail(actor, id));
   }
 }
