@@ -1,5 +1,5 @@
 /** The roles behind everything but order actions, which have their own table. */
-export const DUTIES = {
+const DUTIES = {
   administer: ['admin'],
   viewStatistics: ['quality', 'manager'],
   viewReport: ['dispatcher', 'quality', 'manager'],
@@ -13,6 +13,8 @@ export const DUTIES = {
 export const hasRole = (user, ...roles) => roles.some((role) => user.roles.includes(role));
 
 export const hasDuty = (user, duty) => hasRole(user, ...DUTIES[duty]);
+
+export const isActiveAdmin = (user) => user.active && hasDuty(user, 'administer');
 
 /** Staff lists hold active users only and omit `active`. */
 export const worksAt = (user, propertyId) =>

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from './time.js';
 
-const KB = 1024;
-const MB = 1024 * KB;
+export const KB = 1024;
+export const MB = 1024 * KB;
 
 /** Lengths of text are in Unicode code points. */
 export const LIMITS = {
@@ -45,7 +45,7 @@ export const LIMITS = {
 export const PERIODS = {
   guessWindow: 15 * MINUTE,
   idleSignIn: 30 * DAY,
-  unnamedPhoto: 30 * DAY,
+  unnamedUpload: 30 * DAY,
   oldestDraftTime: 90 * DAY,
   lateArrival: 5 * MINUTE,
   betweenReminders: 10 * MINUTE,

@@ -138,6 +138,7 @@ describe('an assignee who can no longer hold orders', () => {
       expect(order.events.at(-1)).toMatchObject({
         action: 'release',
         reason,
+        note: expect.stringContaining(assignee.name),
         actorId: null,
         assigneeName: assignee.name,
       });

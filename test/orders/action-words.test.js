@@ -1,7 +1,6 @@
-import { ORDER_ACTIONS, takesInput } from '@lanetend/rules';
+import { MESSAGE_KINDS, ORDER_ACTIONS, takesInput } from '@lanetend/rules';
 import { describe, expect, test } from 'vitest';
 
-import { MESSAGE_KINDS } from '../../backend/dist/modules/push/services/message-wording.js';
 import { actionWords } from '../../mobile/src/i18n/strings/orderActions.js';
 
 const actions = Object.keys(ORDER_ACTIONS);

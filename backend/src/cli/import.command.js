@@ -3,7 +3,7 @@ import { open, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
-import { IMPORT_KINDS, LIMITS, LOCALES } from '@lanetend/rules';
+import { IMPORT_KINDS, LIMITS, LOCALES, MB } from '@lanetend/rules';
 import { Argument, Command, Option } from 'commander';
 
 import { OperatorError } from '../shared/config/operator-error.js';
@@ -23,7 +23,7 @@ async function readSheet(file) {
   );
   if (bytes.length <= LIMITS.importBytes) return bytes;
   throw new OperatorError(
-    `${file} is over ${LIMITS.importBytes / 2 ** 20} MB. Split it into smaller files.`,
+    `${file} is over ${LIMITS.importBytes / MB} MB. Split it into smaller files.`,
   );
 }
 

@@ -5,6 +5,7 @@ import { Database } from './db/database.js';
 import { Notices } from './db/notices.js';
 import { DatabaseUpkeep } from './db/upkeep.js';
 import { FileStore } from './files/file-store.js';
+import { FileUpkeep } from './files/file-upkeep.js';
 import { UploadSizeGuard } from './http/uploads.js';
 import { LOGGER } from './logger.js';
 import { Operations } from './operations.js';
@@ -25,6 +26,7 @@ export class SharedModule {
       Clock,
       DatabaseUpkeep,
       FileStore,
+      FileUpkeep,
       Notices,
       Operations,
       PasswordHasher,

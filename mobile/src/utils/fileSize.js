@@ -1,5 +1,4 @@
-const KB = 1024;
-const MB = 1024 * KB;
+import { KB, MB } from '@lanetend/rules';
 
 /** `1572864` → `1.5 MB` */
 export const formatFileSize = (bytes) =>

@@ -204,7 +204,4 @@ export const USER_ACTIONS = Object.keys(ORDER_ACTIONS).filter(
   (action) => ORDER_ACTIONS[action].who.length > 0,
 );
 
-/** The values of a `release` event's `reason`. */
-export const RELEASE_REASONS = ['deactivated', 'left_property', 'lost_role'];
-
 export const isAside = (action) => ORDER_ACTIONS[action]?.aside === true;

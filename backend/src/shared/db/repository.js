@@ -1,5 +1,5 @@
 import { Dependencies } from '@nestjs/common';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { and, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { Database } from './database.js';
 import { anyOf } from './sql.js';
@@ -42,5 +42,14 @@ export class Repository {
 
   delete(table) {
     return this.unscoped.delete(table);
+  }
+
+  /** Deletes up to `count` of the rows that meet a condition, and returns them. */
+  deleteSome(table, condition, count) {
+    const some = this.unscoped.select({ id: table.id }).from(table).where(condition).limit(count);
+    // Stated again, so that a row which is being changed at this moment is judged as changed.
+    return this.delete(table)
+      .where(and(inArray(table.id, some), condition))
+      .returning();
   }
 }

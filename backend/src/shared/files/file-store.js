@@ -1,12 +1,9 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DAY, HOUR } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Settings } from '../config/settings.js';
-import { Clock } from '../time/clock.js';
-import { TimedJobs } from '../time/timed-jobs.js';
 import { PRIVATE_FILE, PRIVATE_FOLDER } from './data-folder.js';
 import { moveIntoPlace, syncPath } from './durable.js';
 import { newFileKey } from './file-keys.js';
@@ -19,13 +16,11 @@ const draftOf = (target) => `${target}.partial`;
  * its key, then `confirm` it, and remove it after that row, all outside any transaction.
  */
 @Injectable()
-@Dependencies(Settings, Clock, TimedJobs)
+@Dependencies(Settings)
 export class FileStore {
-  constructor(settings, clock, jobs) {
+  constructor(settings) {
     this.root = settings.dataDir;
     this.unconfirmed = new UnconfirmedFiles(settings);
-    this.clock = clock;
-    this.jobs = jobs;
   }
 
   onModuleInit() {
@@ -65,17 +60,5 @@ export class FileStore {
 
   async confirm(...keys) {
     await Promise.all(keys.map((key) => this.unconfirmed.unmark(key)));
-  }
-
-  /** Clears away the area's files that a crash left with no row. `keysInUse(keys)` says which have one. */
-  sweepRegularly(area, keysInUse) {
-    const run = async () => {
-      const marked = await this.unconfirmed.markedBefore(this.clock.now() - DAY);
-      const keys = marked.filter((key) => key.startsWith(`${area}/`));
-      if (keys.length === 0) return;
-      const inUse = new Set(await keysInUse(keys));
-      for (const key of keys) await (inUse.has(key) ? this.confirm(key) : this.remove(key));
-    };
-    this.jobs.add({ name: `remove stray ${area}`, every: HOUR, run });
   }
 }

@@ -16,3 +16,5 @@ export const commaList = (member) =>
 export const searchText = field
   .optionalText(LIMITS.search)
   .overwrite((text) => text && foldText(text));
+
+export const propertyQuery = z.object({ propertyId: field.id.optional() });

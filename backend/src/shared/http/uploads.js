@@ -1,4 +1,4 @@
-import { Refusal } from '@lanetend/rules';
+import { KB, MB, Refusal } from '@lanetend/rules';
 import {
   applyDecorators,
   Dependencies,
@@ -12,8 +12,6 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiConsumes } from '@nestjs/swagger';
 import * as z from 'zod';
 
-const KB = 1024;
-const MB = 1024 * KB;
 const TEXT_FIELDS = { fields: 16, fieldSize: 4 * KB };
 
 export const tooLarge = (bytes) =>

@@ -59,11 +59,6 @@ export default {
       none: '无',
       yes: '是',
       no: '否',
-      released: {
-        deactivated: '%{name}的账号已停用。',
-        left_property: '%{name}已调离本项目。',
-        lost_role: '%{name}已不再是一线员工。',
-      },
     },
   },
   en: {
@@ -141,11 +136,6 @@ export default {
       none: 'None',
       yes: 'Yes',
       no: 'No',
-      released: {
-        deactivated: '%{name}’s account was deactivated.',
-        left_property: '%{name} no longer works at this property.',
-        lost_role: '%{name} is no longer field staff.',
-      },
     },
   },
 };

@@ -3,7 +3,8 @@ import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { Actor } from '../../../shared/http/decorators.js';
 import { Documented } from '../../../shared/http/openapi.js';
 import { listOf } from '../../../shared/http/paging.js';
-import { colleagueReply, overviewReply, staffQuery } from '../dto/accounts.dto.js';
+import { propertyQuery } from '../../../shared/http/query-fields.js';
+import { colleagueReply, overviewReply } from '../dto/accounts.dto.js';
 import { PropertiesService } from '../services/properties.service.js';
 import { StaffService } from '../services/staff.service.js';
 
@@ -24,7 +25,7 @@ export class DirectoryController {
 
   @Get('staff')
   @Documented('List the active staff of one or all of your properties', listOf(colleagueReply))
-  @Bind(Actor(), Query({ schema: staffQuery }))
+  @Bind(Actor(), Query({ schema: propertyQuery }))
   async listStaff(actor, { propertyId }) {
     return { items: await this.staff.colleaguesOf(actor, propertyId) };
   }

@@ -3,8 +3,6 @@ import * as z from 'zod';
 
 import { listOf } from '../../../shared/http/paging.js';
 
-export const staffQuery = z.object({ propertyId: field.id.optional() });
-
 export const healthReply = z.object({ status: z.literal('ok'), version: z.string() });
 
 export const colleagueReply = z.object({

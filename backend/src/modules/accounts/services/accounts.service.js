@@ -1,4 +1,4 @@
-import { hasDuty, Refusal } from '@lanetend/rules';
+import { isActiveAdmin, Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found } from '../../../shared/access.js';
@@ -9,8 +9,6 @@ import { AccessChanged } from './accounts.listeners.js';
 import { PropertiesService } from './properties.service.js';
 import { phoneKey, signInKey } from './sign-in-keys.js';
 import { SignInsService } from './sign-ins.service.js';
-
-const isActiveAdmin = (user) => user.active && hasDuty(user, 'administer');
 
 const accessOf = ({ active, roles, propertyIds }) =>
   String([active, roles.toSorted(), propertyIds.toSorted()]);

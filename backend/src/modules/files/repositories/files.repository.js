@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, lt, notExists, sql } from 'drizzle-orm';
 
 import { firstRow, Repository } from '../../../shared/db/repository.js';
 import { anyOf } from '../../../shared/db/sql.js';
@@ -56,16 +56,8 @@ export class FilesRepository extends Repository {
     return rows.map(({ fileKey }) => fileKey);
   }
 
-  removeUnnamed(before, limit) {
-    const isAbandoned = lt(files.unnamedSince, before);
-    const batch = this.unscoped
-      .select({ id: files.id })
-      .from(files)
-      .where(isAbandoned)
-      .limit(limit);
-    // Stated again, so that a file which is being attached at this moment is spared.
-    return this.delete(files)
-      .where(and(inArray(files.id, batch), isAbandoned))
-      .returning();
+  async removeUnnamed(before, count) {
+    const rows = await this.deleteSome(files, lt(files.unnamedSince, before), count);
+    return rows.map(({ fileKey }) => fileKey);
   }
 }

@@ -1,15 +1,13 @@
-import { hasDuty, HOUR, PERIODS, Refusal } from '@lanetend/rules';
+import { hasDuty, Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, narrowScope, requireDuty, scopeOf } from '../../../shared/access.js';
 import { FileStore } from '../../../shared/files/file-store.js';
+import { FileUpkeep } from '../../../shared/files/file-upkeep.js';
 import { Clock } from '../../../shared/time/clock.js';
-import { TimedJobs } from '../../../shared/time/timed-jobs.js';
 import { toFileReply } from '../dto/files.dto.js';
 import { FilesRepository } from '../repositories/files.repository.js';
 import { documentMime } from './document-mime.js';
-
-const REMOVED_AT_ONCE = 200;
 
 /** Within its property, a file is as private as what it is attached to. */
 function mayRead(actor, file) {
@@ -21,18 +19,17 @@ const mayAttach = (actor, file, ownerType) =>
   mayRead(actor, file) && (file.ownerType ?? ownerType) === ownerType;
 
 @Injectable()
-@Dependencies(Clock, TimedJobs, FileStore, FilesRepository)
+@Dependencies(Clock, FileUpkeep, FileStore, FilesRepository)
 export class FilesService {
-  constructor(clock, jobs, store, files) {
+  constructor(clock, upkeep, store, files) {
     this.clock = clock;
-    this.jobs = jobs;
+    this.upkeep = upkeep;
     this.store = store;
     this.files = files;
   }
 
   onModuleInit() {
-    this.jobs.add({ name: 'remove unnamed files', every: HOUR, run: () => this.#removeUnnamed() });
-    this.store.sweepRegularly('files', (keys) => this.files.keysInUse(keys));
+    this.upkeep.lookAfter('files', this.files);
   }
 
   async upload(actor, { propertyId, title }, bytes) {
@@ -79,14 +76,5 @@ export class FilesService {
 
     await this.files.detachAll(owner.id, this.clock.instant());
     if (ids.length > 0) await this.files.attach(ids, { ownerType, ownerId: owner.id });
-  }
-
-  async #removeUnnamed() {
-    const before = this.clock.instant(-PERIODS.unnamedPhoto);
-    let removed;
-    do {
-      removed = await this.files.removeUnnamed(before, REMOVED_AT_ONCE);
-      await this.store.remove(...removed.map((file) => file.fileKey));
-    } while (removed.length === REMOVED_AT_ONCE);
   }
 }

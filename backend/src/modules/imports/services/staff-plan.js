@@ -1,11 +1,9 @@
-import { hasDuty } from '@lanetend/rules';
+import { isActiveAdmin } from '@lanetend/rules';
 
 import { isSame, Plan } from './plan.js';
 import { PropertyFinder } from './property-finder.js';
 
 const BLANK = { phone: null, phoneKey: null, roles: [], trades: [], active: true };
-
-const administers = (user) => user.active && hasDuty(user, 'administer');
 
 /** An account is known by its name. A sheet never reactivates one or replaces a chosen password. */
 export class StaffPlan extends Plan {
@@ -59,8 +57,8 @@ export class StaffPlan extends Plan {
   /** Whoever imports in the app must stay one, or they would lose the page with the passwords. */
   #keepAnAdminAmong(users) {
     const changes = new Map(this.accessChanges.map((change) => [change.user.id, change]));
-    if (users.some((user) => administers(changes.get(user.id)?.user ?? user))) return;
-    for (const { id } of users.filter(administers)) {
+    if (users.some((user) => isActiveAdmin(changes.get(user.id)?.user ?? user))) return;
+    for (const { id } of users.filter(isActiveAdmin)) {
       this.refuse({ row: changes.get(id).row, column: 'roles' }, 'keep_admin');
     }
   }

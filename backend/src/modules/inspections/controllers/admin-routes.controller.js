@@ -4,7 +4,8 @@ import { Bind, Body, Controller, Dependencies, Get, Patch, Post, Query } from '@
 import { Actor, PathId } from '../../../shared/http/decorators.js';
 import { Documented } from '../../../shared/http/openapi.js';
 import { listOf } from '../../../shared/http/paging.js';
-import { namedRouteReply, propertyQuery, routeReply } from '../dto/inspections.dto.js';
+import { propertyQuery } from '../../../shared/http/query-fields.js';
+import { namedRouteReply, routeReply } from '../dto/inspections.dto.js';
 import { RoutesService } from '../services/routes.service.js';
 
 @Controller('admin/routes')

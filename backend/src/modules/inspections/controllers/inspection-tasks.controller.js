@@ -4,12 +4,8 @@ import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/
 import { Actor, PathId } from '../../../shared/http/decorators.js';
 import { Documented } from '../../../shared/http/openapi.js';
 import { listOf } from '../../../shared/http/paging.js';
-import {
-  propertyQuery,
-  statisticsQuery,
-  statisticsReply,
-  taskReply,
-} from '../dto/inspections.dto.js';
+import { propertyQuery } from '../../../shared/http/query-fields.js';
+import { statisticsQuery, statisticsReply, taskReply } from '../dto/inspections.dto.js';
 import { StatisticsService } from '../services/statistics.service.js';
 import { TasksService } from '../services/tasks.service.js';
 

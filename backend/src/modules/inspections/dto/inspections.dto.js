@@ -10,8 +10,6 @@ import * as z from 'zod';
 
 import { pageOf, pagingFields } from '../../../shared/http/paging.js';
 
-export const propertyQuery = z.object({ propertyId: field.id.optional() });
-
 export const statisticsQuery = statisticsFilters.safeExtend(
   pagingFields(field.day, field.instant, field.id),
 );

@@ -1,4 +1,4 @@
-import { canHoldOrders, parseInput, Refusal, routeInput } from '@lanetend/rules';
+import { canHoldOrders, firstDueDate, parseInput, Refusal, routeInput } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, narrowScope, requireDuty, scopeOf } from '../../../shared/access.js';
@@ -9,7 +9,7 @@ import { PropertiesService } from '../../accounts/services/properties.service.js
 import { RoutesRepository } from '../repositories/routes.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
 import { RouteItemsService } from './route-items.service.js';
-import { firstDueDate, TaskScheduleService } from './task-schedule.service.js';
+import { TaskScheduleService } from './task-schedule.service.js';
 
 const toReply = ({ assignee, ...route }) => ({
   ...route,

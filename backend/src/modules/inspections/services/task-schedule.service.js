@@ -1,4 +1,4 @@
-import { MINUTE, shiftDay } from '@lanetend/rules';
+import { firstDueDate, MINUTE, shiftDay } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { scopeOf } from '../../../shared/access.js';
@@ -9,13 +9,6 @@ import { PropertiesService } from '../../accounts/services/properties.service.js
 import { RoutesRepository } from '../repositories/routes.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
 import { RouteItemsService } from './route-items.service.js';
-
-/** The first day, from `day` on, on which a route has a task. An inactive route has none. */
-export function firstDueDate({ active, frequency, weekday }, day) {
-  if (!active) return null;
-  if (frequency === 'daily') return day;
-  return shiftDay(day, (weekday - new Date(day).getUTCDay() + 7) % 7);
-}
 
 /**
  * Makes the routes' tasks, those of days that were missed included. Whatever reads tasks catches up

@@ -1,4 +1,4 @@
-import { missingItemIds, Refusal, taskStatus } from '@lanetend/rules';
+import { finishTime, missingItemIds, Refusal, resultTime, taskStatus } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, narrowScope, scopeOf } from '../../../shared/access.js';
@@ -9,7 +9,6 @@ import { PropertiesService } from '../../accounts/services/properties.service.js
 import { PhotosService } from '../../photos/services/photos.service.js';
 import { ResultsRepository } from '../repositories/results.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
-import { finishTime, resultTime } from './phone-times.js';
 import { TaskScheduleService } from './task-schedule.service.js';
 
 /** Neglected routes pile up tasks without end. Older ones appear as later ones are finished. */

@@ -1,14 +1,9 @@
-import { canHoldOrders, worksAt } from '@lanetend/rules';
+import { canHoldOrders, releaseFrom } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { AccessChanged } from '../../accounts/services/accounts.listeners.js';
 import { OrdersRepository } from '../repositories/orders.repository.js';
 import { OrderTimelineService } from './order-timeline.service.js';
-
-function releaseReason(user, propertyId) {
-  if (!user.active) return 'deactivated';
-  return worksAt(user, propertyId) ? 'lost_role' : 'left_property';
-}
 
 /** Returns orders to the pool when their assignee can no longer hold them. */
 @Injectable()
@@ -27,8 +22,7 @@ export class OrderReleaseService {
   async #release({ user, before }) {
     const propertyIds = before.propertyIds.filter((id) => !canHoldOrders(user, id));
     for (const order of await this.orders.heldBy({ propertyIds }, user.id)) {
-      const reason = releaseReason(user, order.propertyId);
-      await this.timeline.record(order, { action: 'release', reason }, { assignee: user });
+      await this.timeline.record(order, releaseFrom(user, order), { assignee: user });
     }
   }
 }

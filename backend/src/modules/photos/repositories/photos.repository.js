@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 
 import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository.js';
 import { anyOf } from '../../../shared/db/sql.js';
 import { photos } from '../schemas/photos.schema.js';
 
 const isUnnamed = isNull(photos.ownerId);
+
+const keysOf = (rows) => rows.flatMap(({ fileKey, thumbnailKey }) => [fileKey, thumbnailKey]);
 
 @Injectable()
 export class PhotosRepository extends Repository {
@@ -41,7 +43,7 @@ export class PhotosRepository extends Repository {
   }
 
   /** Returns those of `ids` that the author may name, giving an owner to any that has none. */
-  name(ids, { authorId, propertyId, ownerType, ownerId, lentIds }) {
+  name(ids, { authorId, propertyId, ownerType, ownerId, lentIds = [] }) {
     return this.update(photos)
       .set({
         ownerType: sql`coalesce(${photos.ownerType}, ${ownerType})`,
@@ -58,24 +60,12 @@ export class PhotosRepository extends Repository {
   }
 
   async keysInUse(keys) {
-    const { fileKey, thumbnailKey } = photos;
-    const rows = await this.unscoped
-      .select({ fileKey, thumbnailKey })
-      .from(photos)
-      .where(or(anyOf(fileKey, keys), anyOf(thumbnailKey, keys)));
-    return rows.flatMap(Object.values);
+    const hasOne = or(anyOf(photos.fileKey, keys), anyOf(photos.thumbnailKey, keys));
+    return keysOf(await this.unscoped.select().from(photos).where(hasOne));
   }
 
-  removeUnnamed(uploadedBefore, limit) {
-    const isAbandoned = and(isUnnamed, lt(photos.uploadedAt, uploadedBefore));
-    const batch = this.unscoped
-      .select({ id: photos.id })
-      .from(photos)
-      .where(isAbandoned)
-      .limit(limit);
-    // Stated again, so that a photo which is being named at this moment is spared.
-    return this.delete(photos)
-      .where(and(inArray(photos.id, batch), isAbandoned))
-      .returning();
+  async removeUnnamed(before, count) {
+    const isAbandoned = and(isUnnamed, lt(photos.uploadedAt, before));
+    return keysOf(await this.deleteSome(photos, isAbandoned, count));
   }
 }

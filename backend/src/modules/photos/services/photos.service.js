@@ -1,30 +1,27 @@
-import { HOUR, PERIODS, Refusal } from '@lanetend/rules';
+import { Refusal } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, narrowScope } from '../../../shared/access.js';
 import { digestOf } from '../../../shared/digest.js';
 import { FileStore } from '../../../shared/files/file-store.js';
+import { FileUpkeep } from '../../../shared/files/file-upkeep.js';
 import { imageMime, thumbnailOf } from '../../../shared/files/images.js';
 import { Clock } from '../../../shared/time/clock.js';
-import { TimedJobs } from '../../../shared/time/timed-jobs.js';
 import { toPhotoReply } from '../dto/photos.dto.js';
 import { PhotosRepository } from '../repositories/photos.repository.js';
 
-const REMOVED_AT_ONCE = 200;
-
 @Injectable()
-@Dependencies(Clock, TimedJobs, FileStore, PhotosRepository)
+@Dependencies(Clock, FileUpkeep, FileStore, PhotosRepository)
 export class PhotosService {
-  constructor(clock, jobs, files, photos) {
+  constructor(clock, upkeep, store, photos) {
     this.clock = clock;
-    this.jobs = jobs;
-    this.files = files;
+    this.upkeep = upkeep;
+    this.store = store;
     this.photos = photos;
   }
 
   onModuleInit() {
-    this.jobs.add({ name: 'remove unnamed photos', every: HOUR, run: () => this.#removeUnnamed() });
-    this.files.sweepRegularly('photos', (keys) => this.photos.keysInUse(keys));
+    this.upkeep.lookAfter('photos', this.photos);
   }
 
   async upload(actor, { id, propertyId, takenAt }, bytes) {
@@ -34,7 +31,7 @@ export class PhotosService {
     narrowScope(actor, propertyId);
 
     const [fileKey, thumbnailKey] = await Promise.all(
-      [bytes, thumbnail].map((content) => this.files.store('photos', content)),
+      [bytes, thumbnail].map((content) => this.store.store('photos', content)),
     );
     const photo = await this.photos.addOrRenew({
       id,
@@ -48,45 +45,31 @@ export class PhotosService {
       uploadedAt: this.clock.instant(),
     });
 
-    if (photo?.fileKey === fileKey) await this.files.confirm(fileKey, thumbnailKey);
-    else await this.files.remove(fileKey, thumbnailKey);
+    if (photo?.fileKey === fileKey) await this.store.confirm(fileKey, thumbnailKey);
+    else await this.store.remove(fileKey, thumbnailKey);
     if (!photo) throw new Refusal('id_reused');
     return toPhotoReply(photo);
   }
 
   async original(actor, id) {
     const { fileKey, mime } = found(await this.photos.find(actor, id));
-    return { path: this.files.pathOf(fileKey), mime };
+    return { path: this.store.pathOf(fileKey), mime };
   }
 
   async thumbnail(actor, id) {
     const { thumbnailKey } = found(await this.photos.find(actor, id));
-    return { path: this.files.pathOf(thumbnailKey), mime: 'image/jpeg' };
+    return { path: this.store.pathOf(thumbnailKey), mime: 'image/jpeg' };
   }
 
   /**
    * Lets a record name photos, inside its transaction, and returns them. Each must have been
-   * uploaded for the property, by the author unless it is among `lentIds`.
+   * uploaded for the property, by the author unless it is among `lentIds`. `naming` is
+   * `{ authorId, propertyId, ownerType, ownerId, lentIds? }`.
    */
-  async name(ids, { authorId, propertyId, ownerType, ownerId, lentIds = [] }) {
+  async name(ids, naming) {
     if (!ids?.length) return [];
-    const named = await this.photos.name(ids, {
-      authorId,
-      propertyId,
-      ownerType,
-      ownerId,
-      lentIds,
-    });
+    const named = await this.photos.name(ids, naming);
     if (named.length < ids.length) throw new Refusal('photo_missing');
     return ids.map((id) => toPhotoReply(named.find((photo) => photo.id === id)));
-  }
-
-  async #removeUnnamed() {
-    const uploadedBefore = this.clock.instant(-PERIODS.unnamedPhoto);
-    let removed;
-    do {
-      removed = await this.photos.removeUnnamed(uploadedBefore, REMOVED_AT_ONCE);
-      for (const photo of removed) await this.files.remove(photo.fileKey, photo.thumbnailKey);
-    } while (removed.length === REMOVED_AT_ONCE);
   }
 }

@@ -1,8 +1,7 @@
-import { field } from '@lanetend/rules';
+import { field, MESSAGE_KINDS } from '@lanetend/rules';
 import * as z from 'zod';
 
 import { pageOf, pagingFields } from '../../../shared/http/paging.js';
-import { MESSAGE_KINDS } from '../services/message-wording.js';
 
 export const deviceInput = z.object({ pushClientId: field.id });
 

@@ -41,7 +41,7 @@ export default function TimelineEntry({ event, isLast }) {
         {Object.entries(event.changes ?? {}).map(([field, change]) => (
           <Change key={field} field={field} {...change} />
         ))}
-        {event.note && (
+        {event.note && !event.reason && (
           <Text selectable style={styles.note}>
             {event.note}
           </Text>

@@ -1,4 +1,4 @@
-import { arrivedLate, formatYuan } from '@lanetend/rules';
+import { arrivedLate, formatYuan, wordRelease } from '@lanetend/rules';
 
 import { getI18n } from '../../../i18n';
 
@@ -37,8 +37,8 @@ export function wordByline(event) {
 
 /** Why the event came about, where nobody chose it. */
 export function wordCause({ attemptedAction, reason, assigneeName }) {
-  const { t } = getI18n();
-  if (reason) return t(`order.timeline.released.${reason}`, { name: assigneeName });
+  const { t, locale } = getI18n();
+  if (reason) return wordRelease(reason, assigneeName, locale);
   if (!attemptedAction) return null;
   return t('order.timeline.attempted', { action: t(`vocabulary.action.${attemptedAction}`) });
 }
