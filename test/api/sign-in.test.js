@@ -1,6 +1,8 @@
 import { DAY, MINUTE } from '@lanetend/rules';
 import { describe, expect, test } from 'vitest';
 
+import { Database } from '#backend/shared/db/database.js';
+
 import { callerOf, outcomeOf, randomPassword, signInAs } from '../support/index.js';
 import { officeForThisFile } from './test-office.js';
 
@@ -12,6 +14,21 @@ const attempt = (account, password, headers) =>
   callerOf(server.url).call('POST', '/auth/login', { body: { account, password }, headers });
 const isSignedIn = async (person) => (await outcomeOf(person.get('/me'))) === 'ok';
 const change = (person, patch) => admin.patch(`/admin/users/${person.id}`, patch);
+
+test('ended sign-ins do not pile up, and live ones stay', async () => {
+  const person = await office.addPerson('field');
+  const otherPhone = await signInAs(person);
+  await otherPhone.post('/devices', { pushClientId: person.id });
+  await otherPhone.post('/auth/logout');
+
+  server.clock.advance(DAY);
+  await server.runJobs('clear ended sign-ins');
+  const { rows } = await server.app
+    .get(Database)
+    .driver.query('select from sign_ins where user_id = $1', [person.id]);
+  expect(rows).toHaveLength(1);
+  expect(await outcomeOf(person.get('/me'))).toBe('ok');
+});
 
 test.each([
   'wang.lei',

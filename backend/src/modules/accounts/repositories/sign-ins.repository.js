@@ -53,6 +53,10 @@ export class SignInsRepository extends Repository {
     return this.#endWhere(lte(signIns.lastSeenAt, idleLimit), endedAt);
   }
 
+  async removeEndedBy(limit) {
+    await this.delete(signIns).where(lte(signIns.endedAt, limit));
+  }
+
   #endWhere(condition, endedAt) {
     return this.update(signIns)
       .set({ endedAt })

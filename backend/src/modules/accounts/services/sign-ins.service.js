@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, PERIODS } from '@lanetend/rules';
+import { DAY, HOUR, MINUTE, PERIODS } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Database } from '../../../shared/db/database.js';
@@ -41,6 +41,11 @@ export class SignInsService {
       name: 'end idle sign-ins',
       every: HOUR,
       run: () => this.#endBy((now) => this.signIns.endIdle(this.#idleLimit(), now)),
+    });
+    this.jobs.add({
+      name: 'clear ended sign-ins',
+      every: DAY,
+      run: () => this.signIns.removeEndedBy(this.clock.instant(-DAY)),
     });
   }
 
