@@ -191,6 +191,7 @@ test('a location that the user reported is still offered once its order has ende
   await signIn(page, office.admin, NEW);
   await fillInOrder(page, t, { location: '北门垃圾房' });
   await saveOrder(page);
+  await expect(page.getByTestId('toast')).toContainText('已提交');
   await act(office.admin, await latestOrder(office.admin), 'cancel', { note: '重复报单' });
   await raiseOrder(office.admin, { location: '东门岗亭' });
 

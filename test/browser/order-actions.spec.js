@@ -1,5 +1,6 @@
 import { orderIn } from '../support/index.js';
 import { button, expect, openTab, shown, signIn, test, textbox } from './support/index.js';
+import { tapRow } from './support/orderRows.js';
 import {
   actOnScreen,
   chooseStaff,
@@ -215,7 +216,7 @@ test('actions taken offline are marked as unsent, and those with content can be 
 }) => {
   const order = await orderIn(office, 'assigned', { assignee: people.field });
   await signIn(page, people.field);
-  await shown(page, order.description).click();
+  await tapRow(page, order);
   await context.setOffline(true);
   await chooseStep(page, 'accept');
   await expectStatus(page, t, 'in_progress');
@@ -246,7 +247,7 @@ test('a queued edit and a queued dispatch are corrected in their own forms', asy
 }) => {
   const order = await orderIn(office, 'pending');
   await signIn(page, people.dispatcher);
-  await shown(page, order.description).click();
+  await tapRow(page, order);
   await context.setOffline(true);
   await chooseStep(page, 'edit');
   await orderField(page, t, 'location').fill('4栋');

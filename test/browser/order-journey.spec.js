@@ -150,7 +150,7 @@ test('completing an order with a photo takes at most 6 taps from To-do, and no t
   await signIn(page, people.field);
   const taps = await countTaps(page, t);
 
-  await shown(page, order.description).click();
+  await tapRow(page, order);
   await completeWithoutTyping(page, t);
 
   await expectStored(office.admin, order, { status: 'completed', result: '已清扫干净' });
@@ -177,13 +177,13 @@ test('raising with a photo, dispatching and completing take at most 18 taps in a
   const order = await latestOrder(office.admin);
 
   const dispatchers = await pickUp(people.dispatcher);
-  await shown(dispatchers, description).click();
+  await tapRow(dispatchers, order);
   await chooseStep(dispatchers, 'dispatch');
   await chooseStaff(dispatchers, people.field);
   await expectStored(office.admin, order, { status: 'assigned' });
 
   const cleaners = await pickUp(people.field);
-  await shown(cleaners, description).click();
+  await tapRow(cleaners, order);
   await chooseStep(cleaners, 'accept');
   await expectStatus(cleaners, t, 'in_progress');
   await completeWithoutTyping(cleaners, t);

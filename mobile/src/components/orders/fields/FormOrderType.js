@@ -2,8 +2,9 @@ import { ORDER_TYPES } from '@lanetend/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../../i18n';
-import { radius, space, useStyles } from '../../../theme';
+import { radius, space, textScale, useStyles } from '../../../theme';
 import { FormField } from '../../forms';
+import { hasLargeText } from '../../hasLargeText';
 import { FieldFrame, Icon, Tappable, Text } from '../../ui';
 
 const ICONS = {
@@ -14,6 +15,9 @@ const ICONS = {
   equipment: 'wrench-outline',
   quality: 'check-decagram-outline',
 };
+
+/** Room for the longest of the words, at the usual text size. */
+const TILE_WIDTH = 106;
 
 /** The order types as pictured tiles: three in a row, or fewer where their words need the room. */
 export default function FormOrderType({ name }) {
@@ -41,9 +45,10 @@ function Tile({ type, chosen, onPress }) {
   const styles = useStyles(themedStyles);
   const label = t(`vocabulary.trade.${type}`);
   const ink = chosen ? 'active' : 'textQuiet';
+  const flexBasis = hasLargeText() ? 'auto' : TILE_WIDTH * textScale();
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { flexBasis }]}>
       <Tappable
         role="radio"
         label={label}
@@ -67,7 +72,8 @@ const themedStyles = ({ colors, tones }) =>
     tile: {
       alignItems: 'center',
       gap: 2,
-      padding: space.sm,
+      paddingHorizontal: space.xs,
+      paddingVertical: space.sm,
       backgroundColor: colors.lifted,
       borderWidth: 1,
       borderColor: colors.border,

@@ -7,7 +7,7 @@ import { Button, FactLine, IconButton, MenuPanel, Row } from '../../../component
 import { useI18n } from '../../../i18n';
 import { useOnline } from '../../../stores/connectionStore';
 import { useUser } from '../../../stores/sessionStore';
-import { height } from '../../../theme';
+import { height, space } from '../../../theme';
 import { isDestructive, lookOf } from './actionLooks';
 import { stepsFor } from './steps';
 import useTakeStep from './useTakeStep';
@@ -84,6 +84,6 @@ export default function StepBar({ order }) {
 const styles = StyleSheet.create({
   bar: { alignItems: 'stretch' },
   more: { width: height.large },
-  beside: { flexGrow: 1 },
-  next: { flexGrow: 6 },
+  beside: { flexGrow: 1, paddingHorizontal: space.lg },
+  next: { flexGrow: 6, paddingHorizontal: space.md },
 });

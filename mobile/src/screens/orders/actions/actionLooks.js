@@ -3,7 +3,7 @@ const PLAIN = { icon: 'circle-medium', tone: 'neutral' };
 const LOOKS = {
   create: { icon: 'plus' },
   dispatch: { icon: 'account-arrow-right-outline', tone: 'info' },
-  reassign: { icon: 'account-switch-outline', tone: 'info' },
+  reassign: { icon: 'swap-horizontal', tone: 'info' },
   accept: { icon: 'check', tone: 'active' },
   start: { icon: 'map-marker-check-outline', tone: 'active' },
   hold: { icon: 'pause', tone: 'warning' },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import PhotoGrid from '../../../components/photos/PhotoGrid';
 import { Card, Column, Row, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
+import { space } from '../../../theme';
 import { PHOTO_STAGES } from './photoStages';
 
 /** The photos that came with the report and, once it is done, the result and its photos beside them. */
@@ -39,4 +40,4 @@ export default function WorkCard({ order }) {
   );
 }
 
-const styles = StyleSheet.create({ stages: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ stages: { alignItems: 'flex-start', marginTop: space.xs } });
