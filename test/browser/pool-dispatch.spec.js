@@ -3,9 +3,8 @@ import { HOUR, toInstant } from '@lanetend/rules';
 import { act, orderIn } from '../support/index.js';
 import { button, expect, openTab, signIn, test } from './support/index.js';
 import { expectRows, rowOf, staffRow, statusChip, tapRow } from './support/orderRows.js';
-
-const expectOnServer = (office, order, fields) =>
-  expect.poll(() => office.admin.get(`/orders/${order.id}`)).toMatchObject(fields);
+import { expectStored } from './support/orders.js';
+import { countTaps } from './support/taps.js';
 
 async function pendingOrders(office, count) {
   const orders = [];
@@ -39,7 +38,7 @@ test('the staff picker ranks by trade and load, and changes priority and deadlin
   await page.getByRole('radio', { name: t('vocabulary.priority.urgent') }).click();
   await page.getByLabel(t('vocabulary.orderField.dueAt')).fill('2099-03-01T18:00');
   await staffRow(page, free).click();
-  await expectOnServer(office, order, {
+  await expectStored(office.admin, order, {
     assigneeId: free.id,
     priority: 'urgent',
     dueAt: '2099-03-01T10:00:00.000Z',
@@ -47,14 +46,10 @@ test('the staff picker ranks by trade and load, and changes priority and deadlin
   await expectRows(page, []);
 });
 
-test('dispatching N orders takes N + 4 taps from To-do', async ({ page, office, people }) => {
+test('dispatching N orders takes N + 4 taps from To-do', async ({ page, office, people, t }) => {
   const orders = await pendingOrders(office, 3);
   await signIn(page, people.dispatcher);
-  const taps = await page.evaluateHandle(() => {
-    const seen = [];
-    addEventListener('pointerdown', ({ timeStamp }) => seen.push(timeStamp), true);
-    return seen;
-  });
+  const taps = await countTaps(page, t);
 
   await openTab(page, 'Orders');
   await page.getByTestId('pool-select').click();
@@ -62,8 +57,9 @@ test('dispatching N orders takes N + 4 taps from To-do', async ({ page, office, 
   await page.getByTestId('selection-dispatch').click();
   await staffRow(page, people.field).click();
 
-  for (const order of orders) await expectOnServer(office, order, { assigneeId: people.field.id });
-  expect(await taps.jsonValue()).toHaveLength(orders.length + 4);
+  for (const order of orders)
+    await expectStored(office.admin, order, { assigneeId: people.field.id });
+  expect(await taps()).toBe(orders.length + 4);
 });
 
 test('in a batch, an order that somebody else dispatched meanwhile has its own outcome', async ({
@@ -85,8 +81,8 @@ test('in a batch, an order that somebody else dispatched meanwhile has its own o
   const outcomeOf = ({ number }) => page.getByTestId('order-outcome').filter({ hasText: number });
   await expect(outcomeOf(kept).getByText(t('pool.outcome.done'), { exact: true })).toBeVisible();
   await expect(outcomeOf(taken)).toContainText(t('drafts.item.dispatch', office.admin));
-  await expectOnServer(office, kept, { assigneeId: people.field.id });
-  await expectOnServer(office, taken, { assigneeId: office.admin.id });
+  await expectStored(office.admin, kept, { assigneeId: people.field.id });
+  await expectStored(office.admin, taken, { assigneeId: office.admin.id });
 });
 
 test('a steward closes several orders at once, and is told why an unpaid one stays', async ({
@@ -103,7 +99,7 @@ test('a steward closes several orders at once, and is told why an unpaid one sta
   await button(page, t('pool.select.close', { count: 2 })).click();
   await button(page, t('pool.select.closeConfirm', { count: 2 })).click();
 
-  for (const order of done) await expectOnServer(office, order, { status: 'closed' });
+  for (const order of done) await expectStored(office.admin, order, { status: 'closed' });
   await expectRows(page, [unpaid]);
   await expect(page.getByTestId('batch-outcome')).toContainText('未成功 1 单、成功 2 单');
   await button(page, t('pool.outcome.details')).click();
@@ -126,7 +122,7 @@ test('of two dispatchers who assign one order at once, one wins and the other se
   for (const { page } of rivals) await dispatchButton(page, order).click();
   await Promise.all(rivals.map(({ page, choice }) => staffRow(page, choice).click()));
 
-  await expectOnServer(office, order, { status: 'assigned' });
+  await expectStored(office.admin, order, { status: 'assigned' });
   const { assigneeId, assigneeName } = await office.admin.get(`/orders/${order.id}`);
   const { page } = rivals.find(({ choice }) => choice.id !== assigneeId);
   await expect(rowOf(page, order)).toContainText(t('drafts.conflict.pill'));

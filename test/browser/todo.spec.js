@@ -1,6 +1,10 @@
-import { orderIn } from '../support/index.js';
-import { button, expect, shown, signIn, test } from './support/index.js';
+import { HOUR, toInstant } from '@lanetend/rules';
+
+import { addTask, enterContract, orderIn } from '../support/index.js';
+import { button, expect, openTab, shown, signIn, test } from './support/index.js';
 import { expectRows, rowOf, tapRow } from './support/orderRows.js';
+import { completeOnScreen, expectStored } from './support/orders.js';
+import { countTaps } from './support/taps.js';
 
 const headings = (page) => page.getByTestId('todo').getByRole('heading', { level: 2 });
 
@@ -39,6 +43,61 @@ test('each role finds its own groups, and the tab and the title count them', asy
   await expect(shown(await phoneOf(people.quality), t('todo.nothing'))).toBeVisible();
 });
 
+test('contracts and inspection tasks are counted and listed beside orders', async ({
+  page,
+  office,
+  people,
+  t,
+}) => {
+  await orderIn(office, 'assigned');
+  const contract = await enterContract(people.manager, office.admin);
+  await enterContract(office.admin, people.manager, { title: '绿化养护' });
+  const task = await addTask(office.admin, office.admin);
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await signIn(page, office.admin);
+
+  await expect(page.getByTestId('tab-Todo')).toContainText('3');
+  for (const group of ['mine', 'contracts', 'inspections']) {
+    await expect(button(page, `${t(`todo.card.${group}`)} 1`)).toBeVisible();
+  }
+  await shown(page, contract.title).click();
+  await expect(page).toHaveURL(`/contracts/${contract.id}`);
+  await page.goBack();
+  await shown(page, task.routeName).click();
+  await expect(page).toHaveURL(`/inspection/tasks/${task.id}`);
+});
+
+test('an administrator is pointed to adding staff until there is a colleague', async ({
+  page,
+  office,
+  t,
+}) => {
+  await signIn(page, office.admin);
+  await expect(page.getByTestId('first-steps')).toBeVisible();
+
+  await office.addPerson('field');
+  await page.reload();
+  await expect(shown(page, t('todo.nothing'))).toBeVisible();
+  await expect(page.getByTestId('first-steps')).toBeHidden();
+});
+
+test('with nothing to dispatch, a dispatcher still sees what is overdue or unaccepted', async ({
+  page,
+  office,
+  people,
+  t,
+}) => {
+  const overdue = await orderIn(office, 'in_progress', { dueAt: toInstant(Date.now() - HOUR) });
+  const unaccepted = await orderIn(office, 'assigned');
+  await signIn(page, people.dispatcher);
+
+  for (const [card, order] of Object.entries({ overdue, unaccepted })) {
+    await openTab(page, 'Todo');
+    await button(page, `${t(`todo.card.${card}`)} 1`).click();
+    await expectRows(page, [order]);
+  }
+});
+
 test('accepting takes one tap, and a tap on the row opens the order', async ({
   page,
   office,
@@ -47,12 +106,12 @@ test('accepting takes one tap, and a tap on the row opens the order', async ({
 }) => {
   const order = await orderIn(office, 'assigned', { assignee: people.field });
   await signIn(page, people.field);
+  const taps = await countTaps(page, t);
 
   await button(rowOf(page, order), t('vocabulary.action.accept')).click();
   await expect(rowOf(page, order)).toContainText(t('vocabulary.status.in_progress'));
-  await expect
-    .poll(() => office.admin.get(`/orders/${order.id}`))
-    .toMatchObject({ status: 'in_progress' });
+  await expectStored(office.admin, order, { status: 'in_progress' });
+  expect(await taps()).toBe(1);
 
   await tapRow(page, order);
   await expect(page.getByRole('heading', { name: order.number })).toBeVisible();
@@ -89,7 +148,7 @@ test('rows name their property only under All properties, and a line counts the 
   await expect(page.getByTestId('todo-elsewhere')).toBeHidden();
 });
 
-test('an order accepted with no connection is marked until Submit all', async ({
+test('work done with no connection stays on To-do, marked, until Submit all', async ({
   page,
   context,
   office,
@@ -103,9 +162,14 @@ test('an order accepted with no connection is marked until Submit all', async ({
   await context.setOffline(true);
   await button(page, t('vocabulary.action.accept')).click();
   await expect(rowOf(page, order)).toContainText(t('vocabulary.syncState.local'));
+  await tapRow(page, order);
+  await completeOnScreen(page, t);
+  await button(page, t('common.back')).click();
+  await expect(rowOf(page, order)).toContainText('已完工，未提交');
 
   await context.setOffline(false);
   await button(page, t('drafts.submitAll')).click();
-  await expect(rowOf(page, order)).not.toContainText(t('vocabulary.syncState.local'));
+  await expect(shown(page, t('todo.nothing'))).toBeVisible();
   await expect(page.getByTestId('drafts-banner')).toBeHidden();
+  await expectStored(office.admin, order, { status: 'completed' });
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import { useStyles } from '../../theme';
+import { space, useStyles } from '../../theme';
 import PropertyLine from '../properties/PropertyLine';
 import { cardSurface, FactLine, Icon } from '../ui';
 import OrderFlags from './OrderFlags';
@@ -63,8 +63,12 @@ function OrderRow({
         }
         name={[order.number, t(`vocabulary.trade.${order.type}`)].filter(Boolean).join(' · ')}
         description={order.description}
-        flags={<OrderFlags order={order} style={styles.flags} />}
-        status={<OrderStatus order={order} />}
+        pills={
+          <View style={styles.pills}>
+            <OrderFlags order={order} style={styles.pills} />
+            <OrderStatus order={order} />
+          </View>
+        }
         property={showProperty && <PropertyLine id={order.propertyId} />}
         place={<FactLine icon="map-marker-outline">{placeOf(order)}</FactLine>}
         when={<WhenLine order={order} now={now} />}
@@ -86,5 +90,5 @@ const themedStyles = ({ colors, tones }) =>
     local: { borderColor: tones.warning.solid },
     conflict: { borderColor: tones.warning.solid },
     error: { borderColor: tones.danger.solid },
-    flags: { maxWidth: '100%' },
+    pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, maxWidth: '100%' },
   });

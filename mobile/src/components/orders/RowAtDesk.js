@@ -26,10 +26,7 @@ export default function RowAtDesk({ taps, state, ...parts }) {
           </View>
         </View>
         <View style={styles.progress}>
-          <View style={styles.pills}>
-            {parts.flags}
-            {parts.status}
-          </View>
+          {parts.pills}
           {parts.when}
         </View>
       </Tappable>
@@ -51,12 +48,5 @@ const styles = StyleSheet.create({
   subject: { flex: 1, gap: space.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   progress: { alignItems: 'flex-end', gap: 2, maxWidth: '45%' },
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.xs,
-    maxWidth: '100%',
-  },
   action: { alignItems: 'flex-end', minWidth: ACTION_WIDTH, padding: space.sm },
 });

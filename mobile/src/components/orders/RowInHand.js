@@ -15,11 +15,10 @@ export default function RowInHand({ taps, state, ...parts }) {
       <Tappable style={styles.top} {...taps} {...state}>
         <View style={styles.head}>
           {parts.tick}
-          <Text variant="overline" color="caption" style={[styles.name, nameRoom[size]]}>
+          <Text variant="overline" color="caption" style={styles.name}>
             {parts.name}
           </Text>
-          {parts.flags}
-          {parts.status}
+          {parts.pills}
         </View>
         <Text testID="order-row-description" variant="lead" numberOfLines={DESCRIPTION_LINES[size]}>
           {parts.description}
@@ -45,8 +44,6 @@ export default function RowInHand({ taps, state, ...parts }) {
     </>
   );
 }
-
-const nameRoom = StyleSheet.create({ usual: { flexBasis: 88 }, large: { flexBasis: 'auto' } });
 
 const factsRoom = StyleSheet.create({ usual: { flexBasis: '52%' }, large: { flexBasis: '100%' } });
 

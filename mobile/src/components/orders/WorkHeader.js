@@ -11,7 +11,8 @@ import RefreshedLine from '../drafts/RefreshedLine';
 import PropertySwitch from '../properties/PropertySwitch';
 import { Button, IconButton, Row, ScreenHeader } from '../ui';
 
-const ROOMY = { width: 360, nameLength: 20 };
+/** The width that New order's words need, which grows with the property's name. */
+const ROOM = { least: 360, perCharacter: 18 };
 
 /**
  * The top of To-do and of the pool. `beside` stands before New order, which gives up its words when
@@ -22,7 +23,8 @@ function WorkHeader({ title, beside, switchTestID }) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const name = usePropertyLabel(useChosenPropertyId()) ?? '';
-  const roomy = width / textScale() >= ROOMY.width && countCharacters(name) <= ROOMY.nameLength;
+  const roomy =
+    width / textScale() >= Math.max(ROOM.least, countCharacters(name) * ROOM.perCharacter);
   const NewOrder = roomy ? Button : IconButton;
 
   return (

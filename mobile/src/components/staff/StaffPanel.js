@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useI18n } from '../../i18n';
+import useDesk from '../orders/useDesk';
 import { CardList, Column, EmptyState, Panel, SearchField } from '../ui';
 import StaffRow from './StaffRow';
 
@@ -12,15 +13,16 @@ const FEW = 8;
 const personId = ({ person }) => person.id;
 
 /** Picks a person in one tap. Each of `people` is the props of a `StaffRow`. `children` go on top. */
-export default function StaffPanel({ people, onChoose, children, ...panel }) {
+export default function StaffPanel({ people, onChoose, children, ...props }) {
   const { t } = useI18n();
   const [query, setQuery] = useState('');
+  const panel = { testID: 'staff-panel', placement: useDesk() ? 'center' : 'bottom', ...props };
 
   const renderPerson = ({ item }) => <StaffRow {...item} onPress={() => onChoose(item.person)} />;
 
   if (people.length <= FEW) {
     return (
-      <Panel testID="staff-panel" {...panel}>
+      <Panel {...panel}>
         {children}
         <Column gap="xs">
           {people.map((item) => (
@@ -47,7 +49,7 @@ export default function StaffPanel({ people, onChoose, children, ...panel }) {
     foldText(wordsOf(person).join('\n')).includes(wanted),
   );
   return (
-    <Panel testID="staff-panel" scroll={false} {...panel}>
+    <Panel scroll={false} {...panel}>
       <CardList
         data={found}
         keyExtractor={personId}

@@ -8,10 +8,8 @@ import inspections from './inspections';
 import messages from './messages';
 import order from './order';
 import payments from './payments';
-import photos from './photos';
 import pool from './pool';
 import report from './report';
-import todo from './todo';
 
 /**
  * The screens above the tabs, in the order of their rows in More. Each is
@@ -20,9 +18,7 @@ import todo from './todo';
  */
 export const ROUTES = [
   account,
-  todo,
   order,
-  photos,
   payments,
   drafts,
   messages,

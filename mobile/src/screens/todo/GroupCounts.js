@@ -1,6 +1,7 @@
 import { hasRole } from '@lanetend/rules';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import useDesk from '../../components/orders/useDesk';
 import { Tappable, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useUser } from '../../stores/sessionStore';
@@ -17,10 +18,10 @@ const USUAL_ROLES = {
   inspections: ['field'],
 };
 
-/** From this text size the cards lie flat, and those that count nothing give up their room. */
+/** From this text size the cards lie flat, in one line that slides. */
 const LARGE_TEXT = 1.2;
 
-/** No more than this leave the first row of work in view. */
+/** More than this would push the first row of work out of view. */
 const MOST_CARDS = 6;
 
 /** A small card for each group, which leads to it, and for what a dispatcher watches in the pool. */
@@ -28,47 +29,58 @@ export default function GroupCounts({ groups, now, onPress }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
   const user = useUser();
+  const atDesk = useDesk();
   const watched = useWatchedCards(now);
 
   const ofGroups = Object.entries(groups)
     .filter(([group, { length }]) => length > 0 || hasRole(user, ...USUAL_ROLES[group]))
     .map(([name, { length }]) => ({ name, count: length, open: () => onPress(name) }));
-  const flat = textScale() >= LARGE_TEXT;
-  const cards = [...ofGroups, ...watched]
-    .filter(({ count }) => count > 0 || !flat)
-    .slice(0, MOST_CARDS);
-  const share = cards.length === 4 ? styles.half : styles.third;
+  const all = [...ofGroups, ...watched];
+  const counting = all.filter(({ count }) => count > 0);
+  if (counting.length === 0) return null;
 
+  const flat = !atDesk && textScale() >= LARGE_TEXT;
+  const shown = flat || all.length > MOST_CARDS ? counting : all;
+  const share = !atDesk && (shown.length === 4 ? styles.half : styles.third);
+  const cards = shown.map(({ name, count, ink = 'text', open }) => (
+    <Tappable
+      key={name}
+      testID={`todo-count-${name}`}
+      label={`${t(`todo.card.${name}`)} ${count}`}
+      resting={count === 0}
+      onPress={open}
+      style={[styles.card, flat ? styles.flat : share]}
+    >
+      <Text variant={flat ? 'lead' : 'title'} color={count > 0 ? ink : 'caption'}>
+        {count}
+      </Text>
+      <Text variant="note" color="textQuiet">
+        {t(`todo.card.${name}`)}
+      </Text>
+    </Tappable>
+  ));
+
+  if (!flat) return <View style={styles.grid}>{cards}</View>;
   return (
-    <View style={styles.grid}>
-      {cards.map(({ name, count, ink = 'text', open }) => (
-        <Tappable
-          key={name}
-          testID={`todo-count-${name}`}
-          label={`${t(`todo.card.${name}`)} ${count}`}
-          resting={count === 0}
-          onPress={open}
-          style={[styles.card, flat ? styles.flat : share]}
-        >
-          <Text variant="title" color={count > 0 ? ink : 'caption'}>
-            {count}
-          </Text>
-          <Text variant="note" color="textQuiet">
-            {t(`todo.card.${name}`)}
-          </Text>
-        </Tappable>
-      ))}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.line}
+    >
+      {cards}
+    </ScrollView>
   );
 }
 
 const themedStyles = ({ colors }) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    edgeToEdge: { marginHorizontal: -space.page },
+    line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.page },
     card: {
       flexGrow: 1,
       justifyContent: 'flex-start',
-      maxWidth: '100%',
       paddingVertical: space.sm,
       paddingLeft: space.md,
       paddingRight: space.xs,

@@ -69,7 +69,7 @@ export default function TodoScreen({ navigation }) {
             <WorkHeader title={t('vocabulary.tab.todo')} switchTestID="property-switch" />
             <Column padded>
               <FirstStepsNotice />
-              {rows.length > 0 && <GroupCounts groups={groups} now={now} onPress={showGroup} />}
+              <GroupCounts groups={groups} now={now} onPress={showGroup} />
               <ElsewhereLine count={countAll(everywhere) - countAll(groups)} />
             </Column>
           </>

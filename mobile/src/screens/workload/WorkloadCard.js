@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import CallButton from '../../components/CallButton';
+import { hasLargeText } from '../../components/hasLargeText';
 import useDesk from '../../components/orders/useDesk';
-import { Card, Column, InitialsDisc, Row, Text } from '../../components/ui';
+import { Card, Column, InitialsDisc, Pill, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { height, radius, space, useStyles } from '../../theme';
 
@@ -19,9 +20,13 @@ export default function WorkloadCard({ person, load, heaviest, onPress }) {
   return (
     <View testID="workload-card">
       <Card onPress={onPress}>
-        <View style={atDesk ? styles.abreast : styles.stacked}>
-          <Row gap="md" fill={atDesk} style={styles.who}>
-            <InitialsDisc name={person.name} tone="neutral" />
+        <View style={atDesk ? [styles.abreast, styles.besideCall] : styles.stacked}>
+          <Row
+            gap="md"
+            fill={atDesk}
+            style={[styles.who, !atDesk && person.phone && styles.besideCall]}
+          >
+            {!hasLargeText() && <InitialsDisc name={person.name} tone="neutral" />}
             <Column fill style={styles.names}>
               <Text variant="lead">{person.name}</Text>
               {trades ? (
@@ -30,28 +35,29 @@ export default function WorkloadCard({ person, load, heaviest, onPress }) {
                 </Text>
               ) : null}
             </Column>
+            {load.open === 0 && (
+              <Pill tone="success" label={t('pool.load.free')} style={styles.free} />
+            )}
           </Row>
-          <Column gap="sm" fill={atDesk}>
-            {load.open > 0 && (
+          {load.open > 0 && (
+            <Column gap="sm" style={atDesk && styles.wideLoad}>
               <View style={styles.bar}>
                 <View style={[styles.late, share(load.overdue)]} />
                 <View style={[styles.inTime, share(load.open - load.overdue)]} />
               </View>
-            )}
-            <Row wrap style={styles.figures}>
-              <Text color={load.open > 0 ? 'text' : 'success'} strong>
-                {load.open > 0 ? t('pool.load.open', { count: load.open }) : t('pool.load.free')}
-              </Text>
-              {Object.entries(PART_INKS).map(
-                ([part, ink]) =>
-                  load[part] > 0 && (
-                    <Text key={part} color={ink}>
-                      {t(`pool.load.${part}`, { count: load[part] })}
-                    </Text>
-                  ),
-              )}
-            </Row>
-          </Column>
+              <Row wrap style={styles.figures}>
+                <Text strong>{t('pool.load.open', { count: load.open })}</Text>
+                {Object.entries(PART_INKS).map(
+                  ([part, ink]) =>
+                    load[part] > 0 && (
+                      <Text key={part} color={ink}>
+                        {t(`pool.load.${part}`, { count: load[part] })}
+                      </Text>
+                    ),
+                )}
+              </Row>
+            </Column>
+          )}
         </View>
       </Card>
       <CallButton phone={person.phone} name={person.name} style={styles.call} />
@@ -62,8 +68,11 @@ export default function WorkloadCard({ person, load, heaviest, onPress }) {
 const themedStyles = ({ colors, tones }) =>
   StyleSheet.create({
     stacked: { gap: space.md },
-    abreast: { flexDirection: 'row', alignItems: 'center', paddingRight: height.touch + space.lg },
-    who: { minHeight: height.touch, paddingRight: height.touch + space.sm },
+    abreast: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    who: { minHeight: height.touch },
+    besideCall: { paddingRight: height.touch + space.md },
+    free: { alignSelf: 'center' },
+    wideLoad: { flex: 1.6 },
     names: { gap: 2 },
     call: { position: 'absolute', top: space.lg, right: space.lg },
     bar: {

@@ -33,6 +33,7 @@ export default function FilterPanel({ view, count, onClose }) {
     <Panel
       testID="filter-panel"
       title={t('pool.filter.title')}
+      placement={atDesk ? 'center' : 'bottom'}
       onClose={onClose}
       footer={
         <Row wrap>

@@ -3,7 +3,7 @@ import { memo, useCallback, useState } from 'react';
 import OrderRow from '../../../components/orders/OrderRow';
 import useDesk from '../../../components/orders/useDesk';
 import DispatchPanel from '../../../components/staff/DispatchPanel';
-import { QueryList, Screen } from '../../../components/ui';
+import { QueryList, Screen, useBackPress } from '../../../components/ui';
 import { useUser } from '../../../stores/sessionStore';
 import { batchActionsOf } from '../../../utils/batches';
 import BatchOutcome from './BatchOutcome';
@@ -25,6 +25,8 @@ function PoolPage({ openId, onOpen, pane }) {
 
   const maySelect = batchActionsOf(useUser()).length > 0 && !ended;
   const ticked = maySelect ? selection.ticked : null;
+  useBackPress(ticked && selection.end);
+
   const { toggle } = selection;
   const showProperty = !view.propertyId;
   const renderOrder = useCallback(

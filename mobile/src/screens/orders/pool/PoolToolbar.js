@@ -22,7 +22,7 @@ export default function PoolToolbar({ pool, selection, atDesk }) {
   );
   const chips = <StatusChips status={view.status} counts={counts} />;
   const summary = <FilterSummary view={view} />;
-  const tools = (
+  const tools = query.items?.length > 0 && (
     <PoolTools view={view} overdueCount={overdueCount} selection={selection} atDesk={atDesk} />
   );
 

@@ -25,7 +25,7 @@ export default function PoolTools({ view, overdueCount, selection, atDesk }) {
   const sortName = t(`pool.sort.${view.sort}`);
 
   return (
-    <View style={styles.tools}>
+    <View style={[styles.tools, atDesk && styles.airy]}>
       {!isEndedStatus(view.status) && (
         <Tool
           testID="pool-sort"
@@ -45,7 +45,7 @@ export default function PoolTools({ view, overdueCount, selection, atDesk }) {
           onPress={() => choosePoolView({ overdue: !view.overdue })}
         />
       )}
-      <View style={styles.end}>
+      <View style={[styles.end, atDesk && styles.airy]}>
         {atDesk && <ExportButton variant="link" filters={toOrdersQuery(view)} />}
         {selection && (
           <Tool
@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingHorizontal: space.page,
   },
-  end: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginLeft: 'auto' },
+  end: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  airy: { columnGap: space.lg },
   tool: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingTop: space.sm,
   },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', paddingRight: 0 },
 });
