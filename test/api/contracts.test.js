@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { decisionRefusal } from '@lanetend/rules';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -154,6 +155,26 @@ describe('deciding a contract', () => {
 
     expect(await outcomeOf(decideContract(demoted, contract, 'approve'))).toBe('forbidden');
   });
+
+  test.each([{ active: false }, { roles: ['field'] }, { propertyIds: [] }])(
+    'falls to any manager of the property once its approver has %j',
+    async (patch) => {
+      const leaver = await office.addPerson('manager');
+      const contract = await enterContract(clerk, leaver);
+      expect(decisionRefusal(colleague, await reread(contract))).toBe('forbidden');
+
+      await admin.patch(`/admin/users/${leaver.id}`, patch);
+      expect(decisionRefusal(colleague, await reread(contract))).toBe(null);
+      expect(await outcomeOf(decideContract(clerk, contract, 'approve'))).toBe('forbidden');
+      expect(await decideContract(colleague, contract, 'approve')).toMatchObject({
+        status: 'approved',
+        approverId: colleague.id,
+        approverName: colleague.name,
+        needsApprover: false,
+      });
+      expect(await outcomeOf(decideContract(manager, contract, 'approve'))).toBe('forbidden');
+    },
+  );
 
   test.each(['approve', 'reject'])('is final after “%s”', async (first) => {
     const decided = await decideContract(manager, await enter(), first, 'As discussed');

@@ -31,5 +31,10 @@ export const listedContractReply = z.object({
 });
 
 export const contractReply = listedContractReply
-  .extend({ attachments: z.array(fileReply) })
+  .extend({
+    needsApprover: z
+      .boolean()
+      .describe('Its approver has left, so any manager of the property may decide it'),
+    attachments: z.array(fileReply),
+  })
   .meta({ id: 'Contract' });

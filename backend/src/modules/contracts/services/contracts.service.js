@@ -47,7 +47,7 @@ export class ContractsService {
   }
 
   async read(actor, id) {
-    return this.#withAttachments(await this.#find(actor, id));
+    return this.#toReply(await this.#find(actor, id));
   }
 
   enter(actor, input) {
@@ -57,7 +57,7 @@ export class ContractsService {
       await this.properties.lock(scope);
       const isRepeat = input.id && (await this.receipts.isRepeat(actor, 'contract', input));
       const stored = isRepeat ? this.contracts.find(scope, input.id) : this.#add(actor, input);
-      return this.#withAttachments(await stored);
+      return this.#toReply(await stored);
     });
   }
 
@@ -65,15 +65,19 @@ export class ContractsService {
     const { propertyId } = await this.#find(actor, id);
     return this.database.transaction(async () => {
       await this.properties.lock(scopeOf(propertyId));
-      const refusal = decisionRefusal(actor, await this.#find(actor, id));
+      const contract = await this.#find(actor, id);
+      const needsApprover = await this.#needsApprover(contract);
+      const refusal = decisionRefusal(actor, { ...contract, needsApprover });
       if (refusal) throw new Refusal(refusal);
 
       const decided = await this.contracts.decide(id, {
         status: STATUS_AFTER[decision],
+        approverId: actor.id,
+        approverName: actor.name,
         comment,
         decidedAt: this.clock.instant(),
       });
-      return this.#withAttachments(decided);
+      return this.#toReply(decided);
     });
   }
 
@@ -86,10 +90,7 @@ export class ContractsService {
   async #add(actor, { id = randomUUID(), fileIds = [], ...fields }) {
     await this.files.attach(actor, fileIds, { ownerType: 'contract', owner: { ...fields, id } });
 
-    const roster = await this.staff.rosterOf(fields.propertyId);
-    const approver = roster
-      .filter(canApproveContracts)
-      .find((user) => user.id === fields.approverId);
+    const approver = await this.#approverOf(fields);
     if (!approver) throw new Refusal('bad_approver');
 
     const contract = await this.contracts.add({
@@ -104,7 +105,21 @@ export class ContractsService {
     return contract;
   }
 
-  async #withAttachments(contract) {
-    return { ...contract, attachments: await this.files.attachedTo(contract) };
+  /** The approver, as long as they are an active manager of the property. */
+  async #approverOf({ propertyId, approverId }) {
+    const roster = await this.staff.rosterOf(propertyId);
+    return roster.filter(canApproveContracts).find((user) => user.id === approverId);
+  }
+
+  async #needsApprover(contract) {
+    return contract.status === 'pending' && !(await this.#approverOf(contract));
+  }
+
+  async #toReply(contract) {
+    return {
+      ...contract,
+      needsApprover: await this.#needsApprover(contract),
+      attachments: await this.files.attachedTo(contract),
+    };
   }
 }
