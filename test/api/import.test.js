@@ -125,6 +125,17 @@ describe('staff', () => {
     expect(await admin.get(`/admin/users/${id}`)).toMatchObject({ phone: null });
   });
 
+  test.each(['02024001', '2024-001'])(
+    'never overwrite another account that reads as the same phone number as %s',
+    async (account) => {
+      await staff('2024001,First,,field,WC');
+      expect(await problemsOf(staff(`${account},Second,,manager,WC`))).toEqual([
+        [2, 'account', account, 'The account 2024001 already signs in with this.'],
+      ]);
+      expect(await accountsLike('2024001')).toMatchObject([{ name: 'First', roles: ['field'] }]);
+    },
+  );
+
   test('who lose the field role give up their orders, and phones learn of it', async () => {
     const [away, present] = [await office.addPerson('field'), await office.addPerson('field')];
     const order = await orderIn(office, 'assigned', { assignee: away });

@@ -1,4 +1,4 @@
-import { isActiveAdmin } from '@lanetend/rules';
+import { foldText, isActiveAdmin } from '@lanetend/rules';
 
 import { isSame, Plan } from './plan.js';
 import { PropertyFinder } from './property-finder.js';
@@ -29,7 +29,8 @@ export class StaffPlan extends Plan {
 
   #take({ row, account, accountKey, ...fields }, renewPasswords) {
     const holder = this.#holders.get(accountKey);
-    const before = holder?.accountKey === accountKey ? holder : null;
+    // Staff numbers such as 2024001 and 02024001 read as one phone number, but may be two people.
+    const before = holder && foldText(holder.account) === foldText(account) ? holder : null;
     this.#reserve(accountKey, before, { row, column: 'account', value: account });
     if (fields.phoneKey)
       this.#reserve(fields.phoneKey, before, { row, column: 'phone', value: fields.phone });
