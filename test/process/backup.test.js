@@ -67,10 +67,16 @@ beforeAll(async () => {
 });
 
 describe('a restored server', () => {
+  let printed;
+
   beforeAll(async () => {
-    await lanetend(['restore', archive], folder('restored'));
+    printed = await lanetend(['restore', archive], folder('restored'));
     const server = await startServer(folder('restored'));
     return () => server.stop();
+  });
+
+  test('warns that its backups will not replace the earlier archives', () => {
+    expect(printed).toContain('Move your earlier archives aside');
   });
 
   test('has every record, photo and file, and none of the sign-ins', async () => {

@@ -11,6 +11,7 @@ async function restoreBackup(name) {
   const { restore } = await import('./backup/restore.js');
   const { tally, createdAt } = await restore(settings, file, { progress: showProgress });
   console.log(`Restored ${tally}, as they were at ${createdAt}. Everyone must sign in again.`);
+  console.log('Move your earlier archives aside: a scheduled backup will refuse to replace them.');
 }
 
 export const restoreCommand = new Command('restore')
