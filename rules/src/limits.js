@@ -21,6 +21,7 @@ export const LIMITS = {
   photos: 9,
   attachments: 50,
   routeItems: 200,
+  listedTasks: 1000,
   propertiesPerUser: 5000,
   orderAmountCents: 9_999_999,
   page: 50,

@@ -1,4 +1,11 @@
-import { finishTime, missingItemIds, Refusal, resultTime, taskStatus } from '@lanetend/rules';
+import {
+  finishTime,
+  LIMITS,
+  missingItemIds,
+  Refusal,
+  resultTime,
+  taskStatus,
+} from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, narrowScope, scopeOf } from '../../../shared/access.js';
@@ -10,9 +17,6 @@ import { PhotosService } from '../../photos/services/photos.service.js';
 import { ResultsRepository } from '../repositories/results.repository.js';
 import { TasksRepository } from '../repositories/tasks.repository.js';
 import { TaskScheduleService } from './task-schedule.service.js';
-
-/** Neglected routes pile up tasks without end. Older ones appear as later ones are finished. */
-const LISTED_AT_MOST = 1000;
 
 /** What an assignee does with their tasks. The checks stand in the order that the API promises. */
 @Injectable()
@@ -44,7 +48,8 @@ export class TasksService {
     const tasks = await this.tasks.current(scope, {
       assigneeId: actor.id,
       today: this.clock.today(),
-      count: LISTED_AT_MOST,
+      // Neglected routes pile up tasks without end. Older ones appear as later ones are finished.
+      count: LIMITS.listedTasks,
     });
     return { items: tasks.map((task) => this.#toReply(task)) };
   }
