@@ -15,14 +15,16 @@ import { http } from '../src/lib/http';
 import { device } from '../src/offline/device';
 import { readSignIn, saveSignIn } from '../src/offline/savedSignIn';
 import { keepShot } from '../src/stores/photoActions';
-import { interruptedRoute } from '../src/stores/savedForms';
+import { interruptedRoute, recoverShots, savedForm } from '../src/stores/savedForms';
 import { enterSession, leaveSession } from '../src/stores/sessionLifecycle';
 import { currentWorkspace, useSession } from '../src/stores/sessionStore';
+import { submitAll, submitDraft } from '../src/stores/submitStore';
 import { useWork } from '../src/stores/workStore';
 import { newId } from '../src/utils/ids';
 import { renderInApp } from './renderInApp';
 
 jest.mock('../src/stores/sessionServices', () => ({ SESSION_SERVICES: [] }));
+jest.mock('../src/stores/refreshStore');
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -133,6 +135,50 @@ test('field failure 3: a form killed behind the camera reopens with the shot jus
   await waitFor(() => expect(useWork.getState().drafts).toHaveLength(1));
   const { photoIds } = useWork.getState().drafts[0].items[0].input;
   expect(await Promise.all(photoIds.map(contentOf))).toEqual(['small first', 'small second']);
+});
+
+test('field failure 3: so does one whose window was closed, with each shot that can be read', async () => {
+  openForm();
+  ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('从相册选择');
+  await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
+  await act(async () => screen.unmount());
+
+  const assets = [shotOf('damaged'), shotOf('sound')];
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets });
+  ImageManipulator.manipulate.mockImplementationOnce(() => {
+    throw new Error('Could not decode the image');
+  });
+  await recoverShots(currentWorkspace());
+
+  expect(interruptedRoute()).toEqual(ROUTE);
+  const { photoIds } = savedForm('order').values;
+  expect(await Promise.all(photoIds.map(contentOf))).toEqual(['small sound']);
+});
+
+test('field failure 2: a saved form is over, whatever the keyboard or a thumb still does', async () => {
+  openForm();
+  await describeAs('排水沟 du se');
+  await tap('保存');
+  await waitFor(() => expect(useWork.getState().drafts).toHaveLength(1));
+
+  await describeAs('排水沟 duse');
+  expect(savedForm('order')).toBeUndefined();
+  await tap('保存');
+  expect(currentWorkspace().outbox.all()).toHaveLength(1);
+});
+
+test('Submit all during the run of one draft sends the others too, and each once', async () => {
+  const { orders } = currentWorkspace();
+  const first = await orders.raise({ ...ORDER, description: '渗水' });
+  await orders.raise({ ...ORDER, description: '积水' });
+  http.defaults.adapter = jest.fn(async ({ data }) => ({ status: 201, headers: {}, data }));
+
+  await Promise.all([submitDraft(first), submitAll(), submitAll()]);
+
+  expect(currentWorkspace().outbox.all()).toEqual([]);
+  const posts = http.defaults.adapter.mock.calls.filter(([{ method }]) => method === 'post');
+  expect(posts).toHaveLength(2);
 });
 
 describe('a queued photo', () => {

@@ -156,6 +156,20 @@ describe('Submit all', () => {
     expect(await outcomes()).toEqual(['synced']);
   });
 
+  test.each([
+    ['arrives', deliver],
+    ['is turned away', () => answer(413, 'nginx')],
+  ])('a draft that is discarded while its photo %s has no outcome', async (_name, carry) => {
+    const { id } = await draftWithPhoto();
+    useNetwork(async (request) => {
+      await app.repairs.discard([id]);
+      return isTo(request, '/photos') ? carry(request) : deliver(request);
+    });
+
+    expect(await outcomes()).toEqual([]);
+    expect(await onServer()).toEqual([]);
+  });
+
   test('photos that the server has cleared meanwhile are uploaded again', async () => {
     await draftWithPhoto();
     useNetwork((request) => (isTo(request, '/orders') ? noAnswer() : deliver(request)));
@@ -275,6 +289,16 @@ describe('a conflict', () => {
     expect(stored).toMatchObject({ status: 'completed', priority: 'urgent' });
     expect(stored.events.at(-1).photoIds).toEqual(photoIds);
     expect(states()).toEqual([]);
+  });
+
+  test('leaves a draft that names the order as it is now', async () => {
+    const order = await assignedOrder({ location: '3栋' });
+    await queue(order.id, 'accept');
+    const changes = { location: '5栋', description: '水管爆裂' };
+    await act(admin, order, 'edit', { changes });
+    await app.submit();
+
+    expect(app.view.lists().drafts).toMatchObject([{ syncState: 'conflict', subject: changes }]);
   });
 
   test('with a cancellation keeps the order on the phone until it is dismissed', async () => {
@@ -397,6 +421,15 @@ describe('the replica', () => {
 
     expect(heldIds()).toEqual([id]);
     expect([...phone.replicaFiles.values()].join()).not.toContain(propertyId);
+  });
+
+  test('leaves a draft with its own edit when it lets go of the order', async () => {
+    const { id } = await draft({ location: '3栋' });
+    await app.submit();
+    await queue(id, 'edit', { changes: { location: '5栋' } });
+    app.replica.forget(() => true);
+
+    expect(app.view.lists().drafts).toMatchObject([{ subject: { location: '5栋' } }]);
   });
 
   test('lets go of an order and its photos once it is closed', async () => {

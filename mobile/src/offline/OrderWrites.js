@@ -10,19 +10,7 @@ import {
 import { postAction } from '../lib/ordersClient';
 import { newId } from '../utils/ids';
 import { siteNow } from '../utils/siteClock';
-
-const SUBJECT_FIELDS = [
-  'number',
-  'type',
-  'location',
-  'description',
-  'priority',
-  'customerName',
-  'customerUnit',
-  'customerPhone',
-  'isPaid',
-  'amountCents',
-];
+import { orderSubjectOf } from './outboxItem';
 
 /** An action rests on the last change that its author saw, sent or not. */
 function baseFor(order) {
@@ -87,12 +75,13 @@ export class OrderWrites {
     const input = parseInput(actionInput, { id: newId(), at: toInstant(now), ...values });
     const assignee = replica.parts.staff.find(({ id }) => id === input.assigneeId);
     verifyAction(order, input, { actor: user, assignee, now });
-    return { input, subject: { ...this.subjectOf(order), assigneeName: assignee?.name } };
+    const subject = this.subjectOf({ ...order, ...input.changes });
+    return { input, subject: { ...subject, assigneeName: assignee?.name } };
   }
 
   subjectOf(order) {
     return {
-      ...Object.fromEntries(SUBJECT_FIELDS.map((name) => [name, order[name] ?? undefined])),
+      ...orderSubjectOf(order),
       propertyName: this.#workspace.propertyName(order.propertyId),
     };
   }

@@ -38,13 +38,15 @@ export class SubmitRun {
     const outcomes = new Map();
     for (const item of this.#items) {
       const outcome = await this.#settle(item);
+      this.#step();
+      // It was discarded meanwhile, or another browser tab took it, so there is nothing to tell.
+      if (outcome !== 'synced' && !this.#workspace.outbox.get(item.id)) continue;
       if (outcome === 'waiting' || (outcome === 'failed' && holdsUpChain(item))) {
         this.#heldChains.add(item.chainId);
       }
       const both = [outcome, outcomes.get(subjectIdOf(item))];
       const worst = OUTCOMES.findLast((candidate) => both.includes(candidate));
       outcomes.set(subjectIdOf(item), worst);
-      this.#step();
     }
 
     this.#over = true;
@@ -71,7 +73,7 @@ export class SubmitRun {
     const item = await outbox.change(id, (current) =>
       isUnsent(current) ? { sent: true, state: 'local', failure: undefined } : {},
     );
-    if (!item) return 'synced';
+    if (!item) return null;
 
     await this.#keep(item, await this.#send(item));
     await outbox.remove([id]);

@@ -1,4 +1,4 @@
-import { subjectIdOf, syncStateOf } from './outboxItem';
+import { orderSubjectOf, subjectIdOf, syncStateOf } from './outboxItem';
 import { overlayOrder, overlayTask } from './overlay';
 
 const setOrDelete = (map, key, value) => (value ? map.set(key, value) : map.delete(key));
@@ -73,7 +73,9 @@ export class View {
   #draftOf(id) {
     const items = this.#ownItems(id);
     if (items.length === 0) return null;
-    const { orderId, chainId, propertyId, subject } = items.at(-1);
+    const { orderId, chainId, propertyId, subject: whenSaved } = items.at(-1);
+    const order = this.#orders.get(id);
+    const subject = order ? { ...whenSaved, ...orderSubjectOf(order) } : whenSaved;
     const kind = orderId ? 'order' : 'task';
     return { id, kind, chainId, propertyId, subject, items, syncState: syncStateOf(items) };
   }

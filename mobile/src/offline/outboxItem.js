@@ -1,6 +1,7 @@
 import { isAside } from '@lanetend/rules';
 import * as z from 'zod';
 
+import { reportedFieldsOf } from '../utils/reportedFields';
 import { ITEM_KINDS } from './itemKinds';
 
 /** Raise this, and migrate in `readItem`, whenever an item's stored form changes. */
@@ -41,6 +42,12 @@ export const readItem = (value) => (storedItem.safeParse(value).success ? value 
 
 /** The order or task under which an item is counted and shown. */
 export const subjectIdOf = (item) => item.orderId ?? item.taskId;
+
+/** As much of an order as names it on a draft's card, and could raise it again. */
+export function orderSubjectOf(order) {
+  const { number, isPaid, amountCents } = order;
+  return { ...reportedFieldsOf(order), number, isPaid, amountCents };
+}
 
 export const photoIdsOf = ({ input }) => input.photoIds ?? (input.photoId ? [input.photoId] : []);
 

@@ -4,7 +4,7 @@ import { keepShot, withPhoto } from './photoActions';
 import { currentWorkspace } from './sessionStore';
 
 // Beside its `id` and `values`, a saved form has `route`, the screen on which it is open if it is,
-// and `awaitsPhoto`, the field for which the camera or the gallery is open.
+// and `awaitsPhoto`, the `{ field, route }` for which the camera or the gallery is open.
 
 export const savedForm = (key) => currentWorkspace().forms.get(key);
 
@@ -24,14 +24,26 @@ export const interruptedRoute = () =>
     .map(([, form]) => form.route)
     .find(Boolean);
 
-/** Gives a form the shots for which it was waiting when the system killed the app. */
+/** Notes that a screen, `{ name, params }`, has been left, so that no start goes back to it. */
+export function leaveFormsOn(screen) {
+  const forms = currentWorkspace()?.forms.entries() ?? [];
+  const open = forms.filter(([, { route }]) => JSON.stringify(route) === JSON.stringify(screen));
+  return Promise.allSettled(open.map(([key]) => saveForm(key, { route: undefined })));
+}
+
+/**
+ * Gives a form the shots for which it was waiting when the system closed the app. It counts as open
+ * again, because a window that is closed leaves its screens as their user would.
+ */
 export async function recoverShots(workspace) {
   const [key, form] = workspace.forms.entries().find(([, { awaitsPhoto }]) => awaitsPhoto) ?? [];
   if (!form) return;
+  const { field, route } = form.awaitsPhoto;
   const values = { ...form.values };
   for (const shot of await shotsLeftBehind()) {
-    const id = await keepShot(shot, workspace);
-    values[form.awaitsPhoto] = withPhoto(values[form.awaitsPhoto], id);
+    // One that cannot be read does not hold back the others.
+    const id = await keepShot(shot, workspace).catch(() => null);
+    if (id) values[field] = withPhoto(values[field], id);
   }
-  await saveForm(key, { values, awaitsPhoto: undefined }, workspace);
+  await saveForm(key, { values, route, awaitsPhoto: undefined }, workspace);
 }

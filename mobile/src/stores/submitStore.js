@@ -25,12 +25,14 @@ export const useSubmission = create(() => IDLE);
 
 export const useSubmitSettings = rememberedStore('submit', { onReconnection: false });
 
-let running = null;
+/** The runs that the user has asked for, by chain id; Submit all is under null. */
+const runs = new Map();
 
-async function run(workspace, chainIds) {
+async function run(workspace, chainId) {
   const show = (state) => workspace === currentWorkspace() && useSubmission.setState(state);
-  show({ percent: 0, reconnected: false });
+  show(({ percent }) => ({ percent: percent ?? 0, reconnected: false }));
   try {
+    const chainIds = chainId && new Set([chainId]);
     const onProgress = (share) => show({ percent: Math.round(share * 100) });
     const result = await workspace.submit({ chainIds, onProgress });
     if (workspace === currentWorkspace() && result.outcomes.size > 0) announce(runNotice(result));
@@ -38,16 +40,20 @@ async function run(workspace, chainIds) {
     refreshWork();
     return result;
   } finally {
-    running = null;
-    show({ percent: null });
+    runs.delete(chainId);
+    if (runs.size === 0) show({ percent: null });
   }
 }
 
-/** Submit all. A second call during a run joins that run. */
-export const submitAll = () => (running ??= run(currentWorkspace()));
+/** A second call for the same drafts joins the first. One for others follows it. */
+function runOnce(chainId) {
+  if (!runs.has(chainId)) runs.set(chainId, run(currentWorkspace(), chainId));
+  return runs.get(chainId);
+}
 
-export const submitDraft = ({ chainId }) =>
-  (running ??= run(currentWorkspace(), new Set([chainId])));
+export const submitAll = () => runOnce(null);
+
+export const submitDraft = ({ chainId }) => runOnce(chainId);
 
 function markGoing(draftIds, going) {
   useSubmission.setState(({ goingAtOnce }) => ({

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
-  BackHandler,
   DeviceEventEmitter,
   Keyboard,
   Modal,
@@ -23,6 +22,7 @@ import {
   ToastHost,
   useBackPress,
 } from '../../src/components/ui';
+import { fakeBackButton } from '../backButton';
 import { renderInApp } from '../renderInApp';
 
 jest.useFakeTimers();
@@ -137,18 +137,13 @@ describe('the keyboard', () => {
 });
 
 test('Back is taken only while there is something to end', () => {
-  const listeners = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  const isTaken = () => [...listeners].some((listener) => listener());
+  const pressBack = fakeBackButton();
   const Mode = ({ onEnd }) => useBackPress(onEnd);
   const end = jest.fn();
 
   renderInApp(<Mode onEnd={end} />);
-  expect(isTaken()).toBe(true);
+  expect(pressBack()).toBe(true);
   screen.rerender(<Mode onEnd={null} />);
-  expect(isTaken()).toBe(false);
+  expect(pressBack()).toBe(false);
   expect(end).toHaveBeenCalledTimes(1);
 });

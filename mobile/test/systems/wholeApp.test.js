@@ -12,8 +12,10 @@ import { TABS } from '../../src/navigation/tabs';
 import * as places from '../../src/screens/orders/new/places';
 import { signOut } from '../../src/stores/accountActions';
 import { queryClient } from '../../src/stores/requests';
+import { saveForm } from '../../src/stores/savedForms';
 import { currentWorkspace, useSession } from '../../src/stores/sessionStore';
 import { useWork } from '../../src/stores/workStore';
+import { fakeBackButton } from '../backButton';
 import { phoneFaultsIn } from '../phoneFaults';
 import { openScreens, openWindow, settle, signInToSamples, tap, visit } from '../runningApp';
 
@@ -34,6 +36,8 @@ jest.useFakeTimers({
 jest.setTimeout(180_000);
 
 const t = (key) => getI18n().t(key);
+
+const pressBack = fakeBackButton();
 
 let samples;
 
@@ -113,6 +117,34 @@ describe('the whole app', () => {
     await tap(opener);
     expect(screen.UNSAFE_getAllByType(Overlay).flatMap(({ children }) => children)).toHaveLength(1);
     expectSound(name);
+  });
+
+  test('Back ends the pool’s selection, and only then leaves the pool', async () => {
+    const selectionBar = () => screen.queryByLabelText(t('pool.select.end'));
+    await tap('tab-Orders');
+    await tap('pool-select');
+    expect(selectionBar()).toBeOnTheScreen();
+
+    await act(async () => pressBack());
+    expect(selectionBar()).toBeNull();
+    expect(openScreens()).toContain('Orders');
+
+    await act(async () => pressBack());
+    expect(openScreens()).toContain('Todo');
+  });
+
+  test('goes back just once to a form that can no longer be filled in', async () => {
+    const route = { name: 'NewOrder', params: { correct: samples.ids.orders[0] } };
+    await saveForm('a correction', { values: { location: 'Gate' }, route });
+    screen.unmount();
+    await openWindow();
+    expect(screen.getByText(t('order.closedForm.sent'))).toBeOnTheScreen();
+
+    await act(async () => pressBack());
+    await settle();
+    screen.unmount();
+    await openWindow();
+    expect(openScreens()).toContain('Todo');
   });
 
   test('draws the bank’s code for an unpaid order', async () => {

@@ -24,6 +24,7 @@ export default function useSavedForm(
   { defaultValues, basis, restore = asTheyAre, toInput = asTheyAre, onSubmit, ...options },
 ) {
   const { name, params } = useRoute();
+  const route = { name, params };
   const [restored, setRestored] = useState(() => {
     const saved = savedForm(key);
     const values = saved && restore(saved.values, saved.basis);
@@ -31,6 +32,8 @@ export default function useSavedForm(
   });
   // A save that fails half way is tried again under the same id.
   const writeId = useRef(null);
+  // A form stays up while its screen slides away, and the closing keyboard can still change its text.
+  const isSaved = useRef(false);
   const photosAdded = useRef(null);
 
   const form = useSchemaForm({
@@ -42,23 +45,24 @@ export default function useSavedForm(
     },
     async onSubmit(input, values) {
       await onSubmit(input, values);
-      writeId.current = null;
+      isSaved.current = true;
       await quietly(forgetForm(key));
     },
   });
 
   const { getValues, watch } = form;
-  const keep = (more) =>
-    quietly(saveForm(key, { values: getValues(), basis, route: { name, params }, ...more }));
+  const keep = (more) => quietly(saveForm(key, { values: getValues(), basis, route, ...more }));
   const isFilledIn = () => addsTo(defaultValues, getValues());
 
-  const noteChange = useEffectEvent(() => (isFilledIn() ? keep() : quietly(forgetForm(key))));
+  const noteChange = useEffectEvent(() =>
+    isFilledIn() && !isSaved.current ? keep() : quietly(forgetForm(key)),
+  );
   useEffect(() => watch((_values, change) => change.name && noteChange()).unsubscribe, [watch]);
   useEffect(() => () => void quietly(saveForm(key, { route: undefined })), [key]);
 
   /** Notes the field while the camera is in front, since the system may kill the app behind it. */
   async function awaitPhotos(field, add) {
-    await keep({ awaitsPhoto: field });
+    await keep({ awaitsPhoto: { field, route } });
     try {
       await add();
     } finally {
@@ -75,7 +79,7 @@ export default function useSavedForm(
 
   async function submit() {
     await photosAdded.current;
-    return form.submit();
+    if (!isSaved.current) await form.submit();
   }
 
   function startAfresh() {

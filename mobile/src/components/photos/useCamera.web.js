@@ -22,6 +22,8 @@ async function openStream() {
 /** A live view, because a browser's own "camera" is a file chooser that takes any picture. */
 export default function useCamera() {
   const [session, setSession] = useState(null);
+  // Leaving the page counts as backing out of the camera.
+  useEffect(() => () => session?.onDone([]), [session]);
 
   async function shoot() {
     const stream = await openStream();

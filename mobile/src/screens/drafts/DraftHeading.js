@@ -1,10 +1,12 @@
 import SyncPill from '../../components/drafts/SyncPill';
 import { Column, FactLine, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
+import { usePropertyLabel } from '../../stores/propertyStore';
 
 /** Which order or task a draft is about. */
-export default function DraftHeading({ draft: { kind, subject, syncState } }) {
+export default function DraftHeading({ draft: { kind, propertyId, subject, syncState } }) {
   const { t, formatDay } = useI18n();
+  const propertyName = usePropertyLabel(propertyId) ?? subject.propertyName;
   const isOrder = kind === 'order';
   const caption = isOrder
     ? [subject.number, t(`vocabulary.orderType.${subject.type}`)]
@@ -22,7 +24,7 @@ export default function DraftHeading({ draft: { kind, subject, syncState } }) {
         {isOrder ? subject.description : subject.routeName}
       </Text>
       {isOrder && <FactLine icon="map-marker-outline">{subject.location}</FactLine>}
-      <FactLine icon="office-building-outline">{subject.propertyName}</FactLine>
+      <FactLine icon="office-building-outline">{propertyName}</FactLine>
     </Column>
   );
 }

@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
-
 import DraftNotice from '../../../components/drafts/DraftNotice';
 import FirstLoad from '../../../components/drafts/FirstLoad';
+import useFormScreen from '../../../components/drafts/useFormScreen';
 import { EmptyState, Screen, ScreenHeader } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { refreshWork } from '../../../stores/refreshStore';
-import { leaveResultForms } from '../../../stores/resultForms';
 import { useTask } from '../../../stores/taskStore';
 import RunPage from './RunPage';
 
@@ -13,7 +11,7 @@ export default function InspectionRunScreen({ navigation, route }) {
   const { t } = useI18n();
   const { id } = route.params;
   const task = useTask(id);
-  useEffect(() => () => void leaveResultForms(id), [id]);
+  useFormScreen();
 
   if (task) return <RunPage task={task} onLeave={navigation.goBack} />;
   return (

@@ -1,6 +1,7 @@
 import { lastChangeOf, mayTake, takesInput } from '@lanetend/rules';
 import { useState } from 'react';
 
+import useFormScreen from '../../../components/drafts/useFormScreen';
 import AbsentOrderPage from '../../../components/orders/AbsentOrderPage';
 import ClosedFormPage from '../../../components/orders/ClosedFormPage';
 import { canCorrect, correctAction, draftItem, orderBefore } from '../../../stores/draftActions';
@@ -12,6 +13,7 @@ import ActionForm from './ActionForm';
 import ChangedMeanwhile from './ChangedMeanwhile';
 
 export default function OrderActionScreen({ navigation, route: { params } }) {
+  useFormScreen();
   return params.correct ? (
     <Correction {...params} />
   ) : (

@@ -1,13 +1,10 @@
 import { chargeChanges, editChanges } from '@lanetend/rules';
 
+import { reportedFieldsOf } from '../../../utils/reportedFields';
 import DispatchFields from './fields/DispatchFields';
 import EditFields from './fields/EditFields';
 import NoteFields from './fields/NoteFields';
 import RepriceFields from './fields/RepriceFields';
-
-const pick = (order, ...names) => Object.fromEntries(names.map((name) => [name, order[name]]));
-
-const EDITED = ['type', 'location', 'description', 'customerName', 'customerUnit', 'customerPhone'];
 
 // An empty deadline follows the priority.
 const urgencyOf = (order) => ({ priority: order.priority, dueAt: null });
@@ -20,7 +17,7 @@ const FORMS = {
   dispatch: { Fields: DispatchFields, shown: urgencyOf, changed: editChanges },
   edit: {
     Fields: EditFields,
-    shown: (order) => ({ ...pick(order, ...EDITED), ...urgencyOf(order) }),
+    shown: (order) => ({ ...reportedFieldsOf(order), ...urgencyOf(order) }),
     changed: editChanges,
   },
   reprice: {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import useFormScreen from '../../../components/drafts/useFormScreen';
 import AbsentOrderPage from '../../../components/orders/AbsentOrderPage';
 import ClosedFormPage from '../../../components/orders/ClosedFormPage';
 import { Notice } from '../../../components/ui';
@@ -13,6 +14,7 @@ import OrderForm from './OrderForm';
 import { blankValues, draftValues, reworkValues } from './startingValues';
 
 export default function NewOrderScreen({ navigation, route: { params = {} } }) {
+  useFormScreen();
   if (params.correct) return <Correction navigation={navigation} id={params.correct} />;
   if (params.sourceOrderId) return <Rework navigation={navigation} id={params.sourceOrderId} />;
   return <FreshOrder navigation={navigation} />;

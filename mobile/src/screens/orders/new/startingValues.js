@@ -1,3 +1,5 @@
+import { reportedFieldsOf } from '../../../utils/reportedFields';
+
 const BLANK = {
   propertyId: null,
   type: null,
@@ -16,18 +18,6 @@ const BLANK = {
 
 const TYPE_OF_ROLE = { steward: 'customer', quality: 'quality' };
 
-const KEPT_IN_REWORK = [
-  'propertyId',
-  'type',
-  'location',
-  'description',
-  'priority',
-  'customerName',
-  'customerUnit',
-  'customerPhone',
-  'equipmentId',
-];
-
 /** The type that a user's job points to, where it points to just one. */
 function usualType({ roles, trades }) {
   const types = new Set(roles.flatMap((role) => (role === 'field' ? trades : TYPE_OF_ROLE[role])));
@@ -38,7 +28,9 @@ export const blankValues = (user, propertyId) => ({ ...BLANK, propertyId, type: 
 
 export const reworkValues = (order) => ({
   ...BLANK,
-  ...Object.fromEntries(KEPT_IN_REWORK.map((name) => [name, order[name]])),
+  ...reportedFieldsOf(order),
+  propertyId: order.propertyId,
+  equipmentId: order.equipmentId,
   sourceOrderId: order.id,
 });
 
