@@ -151,7 +151,7 @@ test('a manager removes a charge, and can then close', async ({ page, office, pe
   await open(page, people.manager, order);
   await chooseStep(page, 'reprice');
   await page.getByRole('switch').click();
-  await phrase(page, '与业主协商一致').click();
+  await phrase(page, '与住户协商一致').click();
   await saveAction(page);
   await shownPart(page, 'step-close').click();
   await expectStored(office.admin, order, { status: 'closed', isPaid: false, amountCents: null });

@@ -2,10 +2,20 @@ import { DAY, HOUR, MINUTE, PERIODS, REFUSALS } from '@lanetend/rules';
 
 import { startStandIn } from '../standin/index.js';
 import { act, chargeOrder, openOffice, unpaidOrder } from '../support/index.js';
-import { button, expect, shown, signIn, test } from './support/index.js';
+import { button, expect, shown, signIn, test as base } from './support/index.js';
 import { tapRow } from './support/orderRows.js';
 import { chooseStep, shownPart } from './support/orders.js';
 import { expectLiveCode, expectOutcome, openPayment } from './support/payments.js';
+
+const test = base.extend({
+  order: async ({ office }, use) => use(await unpaidOrder(office)),
+  /** Waits for the order's live code, and returns its payment. */
+  liveCode: ({ page, people, order }, use) =>
+    use(() => expectLiveCode(page, people.steward, order)),
+  /** The same, once the steward has signed in and tapped Charge. */
+  openCode: ({ page, people, order, liveCode }, use) =>
+    use(() => openPayment(page, people.steward, order).then(liveCode)),
+});
 
 const cutPush = (page) => page.route('**/devices/*/stream', () => {});
 
@@ -38,18 +48,18 @@ test.describe('in the dark', () => {
   test('acceptance 8: a confirmed code shows paid, and its order leaves the unpaid list', async ({
     page,
     server,
-    office,
-    people: { steward },
+    people,
+    order,
+    liveCode,
     t,
   }) => {
-    const order = await unpaidOrder(office);
-    await signIn(page, steward);
+    await signIn(page, people.steward);
     const group = (name) => page.getByRole('heading', { name: t(`todo.group.${name}`) });
     await expect(group('unpaid')).toBeVisible();
     await tapRow(page, order);
     await chooseStep(page, 'charge');
 
-    const payment = await expectLiveCode(page, steward, order);
+    const payment = await liveCode();
     await expect(page.getByTestId('payment-amount')).toHaveText('¥50.00');
     await expect(page.getByTestId('payment')).toContainText(order.number);
     await server.confirmPayment(payment.id);
@@ -66,16 +76,15 @@ test.describe('in the dark', () => {
 test('acceptance 8: with no notification and no push, the next poll, within 3 s, finds the money', async ({
   page,
   server,
-  office,
-  people: { steward },
+  people,
+  order,
+  openCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   const polls = await countPolls(page);
   await cutPush(page);
   await page.clock.install();
-  await openPayment(page, steward, order);
-  const payment = await expectLiveCode(page, steward, order);
+  const payment = await openCode();
   await pauseClock(page);
   const before = await polls();
 
@@ -84,7 +93,7 @@ test('acceptance 8: with no notification and no push, the next poll, within 3 s,
   await page.clock.runFor(PERIODS.paymentPoll);
   expect(await polls()).toBeGreaterThan(before);
   await expect
-    .poll(() => steward.get(`/orders/${order.id}`))
+    .poll(() => people.steward.get(`/orders/${order.id}`))
     .toMatchObject({ paymentStatus: 'paid' });
 
   await page.clock.resume();
@@ -96,15 +105,13 @@ test('acceptance 8: with no notification and no push, the next poll, within 3 s,
 test('acceptance 9: after five minutes the code has expired, and Regenerate makes another', async ({
   page,
   server,
-  office,
-  people: { steward },
+  openCode,
+  liveCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   const polls = await countPolls(page);
   await page.clock.install();
-  await openPayment(page, steward, order);
-  const old = await expectLiveCode(page, steward, order);
+  const old = await openCode();
 
   server.clock.advance(PERIODS.paymentCode);
   await expectOutcome(page, 'expired', '已过期');
@@ -113,7 +120,7 @@ test('acceptance 9: after five minutes the code has expired, and Regenerate make
   expect(await polls()).toBe(atExpiry);
 
   await button(page, t('payments.regenerate')).click();
-  const next = await expectLiveCode(page, steward, order);
+  const next = await liveCode();
   expect(next.qrContent).not.toBe(old.qrContent);
   expect(server.bank.tradeOf(old.qrContent).state).toBe('CLOSED');
   await expect(page.getByRole('timer')).toContainText(/5:00|4:\d\d/);
@@ -122,15 +129,13 @@ test('acceptance 9: after five minutes the code has expired, and Regenerate make
 test('leaving stops the polling, and coming back shows the same code with less time', async ({
   page,
   server,
-  office,
-  people: { steward },
+  openCode,
+  liveCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   const polls = await countPolls(page);
   await page.clock.install();
-  await openPayment(page, steward, order);
-  const payment = await expectLiveCode(page, steward, order);
+  const payment = await openCode();
 
   await button(page.getByTestId('payment'), t('common.back')).click();
   await expect(page.getByTestId('payment')).toHaveCount(0);
@@ -140,44 +145,40 @@ test('leaving stops the polling, and coming back shows the same code with less t
 
   server.clock.advance(2 * MINUTE);
   await chooseStep(page, 'charge');
-  expect(await expectLiveCode(page, steward, order)).toEqual(payment);
+  expect(await liveCode()).toEqual(payment);
   await expect(page.getByRole('timer')).toContainText(/2:\d\d/);
   await page.reload();
-  expect(await expectLiveCode(page, steward, order)).toEqual(payment);
+  expect(await liveCode()).toEqual(payment);
 });
 
 test('field failure 11: a phone’s clock that is wrong, or jumps, changes nothing', async ({
   page,
-  office,
-  people: { steward },
+  openCode,
+  liveCode,
 }) => {
-  const order = await unpaidOrder(office);
   await page.clock.install({ time: new Date('1980-01-06') });
-  await openPayment(page, steward, order);
-  const payment = await expectLiveCode(page, steward, order);
+  const payment = await openCode();
 
   await page.clock.setSystemTime(Date.now() + 365 * DAY);
   await page.clock.runFor(PERIODS.paymentPoll);
   await expect(page.getByRole('timer')).toContainText(/4:\d\d/);
-  expect(await expectLiveCode(page, steward, order)).toEqual(payment);
+  expect(await liveCode()).toEqual(payment);
 });
 
 test('without a signal the code stays until its time is up, and late money still shows', async ({
   page,
   context,
   server,
-  office,
-  people: { steward },
+  openCode,
+  liveCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   await page.clock.install();
-  await openPayment(page, steward, order);
-  const payment = await expectLiveCode(page, steward, order);
+  const payment = await openCode();
 
   await context.setOffline(true);
   await expect(page.getByText(t('payments.outOfTouch'))).toBeVisible();
-  await expectLiveCode(page, steward, order);
+  await liveCode();
   server.clock.advance(PERIODS.paymentCode);
   await page.clock.fastForward(PERIODS.paymentCode);
   await expectOutcome(page, 'expired');
@@ -190,23 +191,21 @@ test('without a signal the code stays until its time is up, and late money still
 test('Regenerate follows a failure, closes a live code, and stops at one that was paid', async ({
   page,
   server,
-  office,
-  people: { steward },
+  openCode,
+  liveCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   const regenerate = button(page, t('payments.regenerate'));
   await cutPush(page);
-  await openPayment(page, steward, order);
-  await server.failPayment((await expectLiveCode(page, steward, order)).id);
+  await server.failPayment((await openCode()).id);
   await expectOutcome(page, 'failed');
 
   const tradesBefore = server.bank.trades.size;
   await regenerate.dblclick();
-  const second = await expectLiveCode(page, steward, order);
+  const second = await liveCode();
   await regenerate.click();
   await expect.poll(() => server.bank.trades.size).toBe(tradesBefore + 2);
-  const third = await expectLiveCode(page, steward, order);
+  const third = await liveCode();
   expect(server.bank.tradeOf(second.qrContent).state).toBe('CLOSED');
 
   server.bank.interfere(() => null);
@@ -223,15 +222,14 @@ test('Regenerate follows a failure, closes a live code, and stops at one that wa
 test('a new amount ends the code, and money for the old one shows as needing review', async ({
   page,
   server,
-  office,
-  people: { steward, manager },
+  people,
+  order,
+  openCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
-  await openPayment(page, steward, order);
-  const payment = await expectLiveCode(page, steward, order);
+  const payment = await openCode();
 
-  await act(manager, order, 'reprice', { note: '加换角阀', changes: { amountCents: 8000 } });
+  await act(people.manager, order, 'reprice', { note: '加换角阀', changes: { amountCents: 8000 } });
   await expectOutcome(page, 'expired');
   await server.confirmPayment(payment.id);
   await expectOutcome(page, 'review');
@@ -243,17 +241,16 @@ test('a new amount ends the code, and money for the old one shows as needing rev
 test('a payment that the bank takes back is never shown as a second one received', async ({
   page,
   server,
-  office,
-  people: { steward, manager },
+  people,
+  order,
 }) => {
-  const order = await unpaidOrder(office);
-  const payment = await chargeOrder(steward, order);
+  const payment = await chargeOrder(people.steward, order);
   await server.confirmPayment(payment.id);
   server.bank.tradeOf(payment.qrContent).state = 'REVERSE';
   server.clock.advance(HOUR);
   await server.runJobs('payments');
 
-  await signIn(page, manager, `/orders/${order.id}`);
+  await signIn(page, people.manager, `/orders/${order.id}`);
   await expect(shownPart(page, 'payment-review')).toContainText('¥50.00 已退回或撤销');
   await expect(shown(page, '银行已退回或撤销 ¥50.00')).toHaveCount(1);
 });
@@ -261,18 +258,18 @@ test('a payment that the bank takes back is never shown as a second one received
 test('a bank that is down is named, and Retry gets the code', async ({
   page,
   server,
-  office,
-  people: { steward },
+  people,
+  order,
+  liveCode,
   t,
 }) => {
-  const order = await unpaidOrder(office);
   server.bank.interfere(() => null);
-  await openPayment(page, steward, order);
+  await openPayment(page, people.steward, order);
   await expectOutcome(page, 'noCode', REFUSALS.bank_unavailable.zh);
 
   server.bank.interfere();
   await button(page, t('common.retry')).click();
-  await expectLiveCode(page, steward, order);
+  await liveCode();
 });
 
 test('with no bank set up, Charge says so and shows no code', async ({ page }) => {

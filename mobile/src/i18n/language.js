@@ -24,8 +24,6 @@ export const useI18n = create(() => languageOf('zh'));
 /** The same, for code outside components. */
 export const getI18n = useI18n.getState;
 
-export const translate = (key, values) => getI18n().t(key, values);
-
 export function setLocale(locale) {
   declareLanguage(locale);
   if (locale !== getI18n().locale) useI18n.setState(languageOf(locale));

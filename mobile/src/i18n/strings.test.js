@@ -42,9 +42,7 @@ test('every key that the code spells out exists', () => {
   const keys = readdirSync(source, { recursive: true })
     .filter((file) => /(?<!\.test)\.js$/.test(file))
     .flatMap((file) => [
-      ...readFileSync(path.join(source, file), 'utf8').matchAll(
-        /\b(?:t|translate)\(\s*'([\w.]+)'/g,
-      ),
+      ...readFileSync(path.join(source, file), 'utf8').matchAll(/\bt\(\s*'([\w.]+)'/g),
     ])
     .map(([, key]) => key);
 

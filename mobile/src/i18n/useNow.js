@@ -4,13 +4,15 @@ import { AppState } from 'react-native';
 
 import { onSiteClockSet, siteNow } from '../utils/siteClock';
 
-/** The site's time in milliseconds, renewed at each `interval`, on waking and on correction. */
-export default function useNow(interval = 15 * SECOND) {
+const TICK = 15 * SECOND;
+
+/** The site's time in milliseconds, renewed at each tick, on waking and on correction. */
+export default function useNow() {
   const [now, setNow] = useState(siteNow);
 
   useEffect(() => {
     const tick = () => setNow(siteNow());
-    const timer = setInterval(tick, interval);
+    const timer = setInterval(tick, TICK);
     const waking = AppState.addEventListener('change', tick);
     const stopListening = onSiteClockSet(tick);
     return () => {
@@ -18,7 +20,7 @@ export default function useNow(interval = 15 * SECOND) {
       clearInterval(timer);
       waking.remove();
     };
-  }, [interval]);
+  }, []);
 
   return now;
 }

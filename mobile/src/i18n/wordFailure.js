@@ -6,7 +6,7 @@ function wordingOf(failure, t, locale) {
     case 'refused':
       return failure;
     case 'local':
-      return { message: t(`failures.${failure.code}`, failure.values) };
+      return { message: t(`failures.${failure.code}`) };
     case 'unreachable':
     case 'foreign':
       return { message: t(`common.failure.${failure.kind}`) };

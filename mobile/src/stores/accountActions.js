@@ -1,26 +1,18 @@
-import { MINUTE, SECOND } from '@lanetend/rules';
+import { SECOND } from '@lanetend/rules';
 
 import { checkHealth, postPassword, postSetup, postSignIn } from '../lib/accountsClient';
-import { connectHttp } from '../lib/http';
 import { originOf } from '../lib/serverAddress';
 import { isUnsent } from '../offline/outboxItem';
 import {
   appShelf,
   forgetSignIn,
   oweSignOut,
-  readSignIn,
   saveSignIn,
   settleSignOuts,
 } from '../offline/savedSignIn';
 import { LocalFailure } from '../utils/LocalFailure';
 import { pause } from '../utils/pause';
-import { noteContact, onChanceOfContact, watchNetwork } from './connectionStore';
-import {
-  adoptPreferences,
-  loadPreferences,
-  notePreference,
-  usePreferences,
-} from './preferencesStore';
+import { adoptPreferences, notePreference } from './preferencesStore';
 import { refreshWork } from './refreshStore';
 import { ask } from './requests';
 import { enterSession, leaveSession, stopServices } from './sessionLifecycle';
@@ -28,34 +20,6 @@ import { currentWorkspace, useSession } from './sessionStore';
 
 /** How long a sign-out waits for the server before it leaves the rest for later. */
 const SIGN_OUT_WAIT = 3 * SECOND;
-
-/** The user's drafts stay on the phone for when they sign in again. */
-async function loseSignIn(caller) {
-  const workspace = currentWorkspace();
-  if (workspace?.caller !== caller || caller.signal.aborted) return;
-  await Promise.all([workspace.close(), stopServices({ signingOut: false })]);
-  await leaveSession({ signInEnded: true });
-}
-
-export async function startApp() {
-  connectHttp({
-    locale: () => usePreferences.getState().locale,
-    onContact: noteContact,
-    onUnauthenticated: loseSignIn,
-  });
-  onChanceOfContact(settleSignOuts);
-  setInterval(settleSignOuts, MINUTE);
-
-  try {
-    const [signIn] = await Promise.all([readSignIn(), loadPreferences(), watchNetwork()]);
-    const serverUrl = useSession.getState().serverUrl ?? (await appShelf.get('serverUrl'));
-    useSession.setState({ serverUrl });
-    if (signIn) await enterSession(signIn);
-  } finally {
-    if (!currentWorkspace()) useSession.setState({ phase: 'signedOut' });
-  }
-  settleSignOuts();
-}
 
 /** Checks that a typed address is one of our servers, and remembers it. */
 export async function chooseServer(typedAddress) {
@@ -103,7 +67,7 @@ export async function signOut({ discardDrafts = false } = {}) {
   if (holdsWork && !discardDrafts) throw new LocalFailure('drafts_waiting');
 
   const patience = pause(SIGN_OUT_WAIT);
-  await Promise.race([stopServices({ signingOut: true }), patience]);
+  await Promise.race([stopServices(), patience]);
   await workspace.close();
   await Promise.allSettled([oweSignOut(caller), forgetSignIn()]);
   await Promise.race([settleSignOuts(), patience]);

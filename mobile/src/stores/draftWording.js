@@ -1,7 +1,7 @@
 import { getI18n } from '../i18n';
 
 /** An action in a few words: an event's, or a queued one's. */
-export function wordDeed({ action, assigneeName }) {
+function wordDeed({ action, assigneeName }) {
   const { t } = getI18n();
   return action === 'dispatch'
     ? t('drafts.item.dispatch', { name: assigneeName })

@@ -1,6 +1,40 @@
-import { startApp } from './accountActions';
+import { MINUTE } from '@lanetend/rules';
+
+import { connectHttp } from '../lib/http';
+import { appShelf, readSignIn, settleSignOuts } from '../offline/savedSignIn';
+import { noteContact, onChanceOfContact, watchNetwork } from './connectionStore';
+import { loadPreferences, usePreferences } from './preferencesStore';
 import { recoverShots } from './savedForms';
-import { currentWorkspace } from './sessionStore';
+import { enterSession, leaveSession, stopServices } from './sessionLifecycle';
+import { currentWorkspace, useSession } from './sessionStore';
+
+/** The user's drafts stay on the phone for when they sign in again. */
+async function loseSignIn(caller) {
+  const workspace = currentWorkspace();
+  if (workspace?.caller !== caller || caller.signal.aborted) return;
+  await Promise.all([workspace.close(), stopServices()]);
+  await leaveSession({ signInEnded: true });
+}
+
+async function startApp() {
+  connectHttp({
+    locale: () => usePreferences.getState().locale,
+    onContact: noteContact,
+    onUnauthenticated: loseSignIn,
+  });
+  onChanceOfContact(settleSignOuts);
+  setInterval(settleSignOuts, MINUTE);
+
+  try {
+    const [signIn] = await Promise.all([readSignIn(), loadPreferences(), watchNetwork()]);
+    const serverUrl = useSession.getState().serverUrl ?? (await appShelf.get('serverUrl'));
+    useSession.setState({ serverUrl });
+    if (signIn) await enterSession(signIn);
+  } finally {
+    if (!currentWorkspace()) useSession.setState({ phase: 'signedOut' });
+  }
+  settleSignOuts();
+}
 
 let hasStarted = false;
 

@@ -30,9 +30,6 @@ function countOpen(properties, orders) {
 
 export const useProperties = () => useWork(({ properties }) => properties);
 
-/** A `Map` of the user's properties. */
-export const usePropertiesById = () => byId(useProperties());
-
 export function usePropertyLabel(id) {
   const remembered = useChoice(({ chosen }) => (chosen?.id === id ? chosen?.name : undefined));
   const label = useWork(({ properties }) => (id ? labelsOf(properties).get(id) : undefined));

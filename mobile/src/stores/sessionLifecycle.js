@@ -23,8 +23,8 @@ export async function enterSession(signIn) {
   stoppers = SESSION_SERVICES.map((start) => start(workspace));
 }
 
-export const stopServices = (reason) =>
-  Promise.allSettled(stoppers.splice(0).map(async (stop) => stop(reason)));
+export const stopServices = () =>
+  Promise.allSettled(stoppers.splice(0).map(async (stop) => stop()));
 
 /** Returns to sign-in, leaving nothing of the user in memory. */
 export async function leaveSession({ signInEnded }) {

@@ -11,7 +11,7 @@ const followOtherTabs = (workspace) =>
 
 /**
  * What runs for as long as somebody is signed in. Each takes the workspace and returns its own
- * `stop({ signingOut })`, which is awaited before any of the user's data is cleared.
+ * `stop()`, which is awaited before any of the user's data is cleared.
  */
 export const SESSION_SERVICES = [
   watchChosenProperty,

@@ -1,4 +1,5 @@
 import { getI18n } from '../i18n';
+import { setbacksOf } from '../utils/setbacks';
 import { wordItemFailure, wordUnseenEvent } from './draftWording';
 
 const TONES = { failed: 'danger', conflict: 'warning', waiting: 'warning', synced: 'success' };
@@ -35,17 +36,15 @@ export function sentAtOnceNotice(result, outbox) {
 
   const { t } = getI18n();
   const [[draftId, outcome]] = result.outcomes;
-  const items = outbox.itemsOf(draftId);
   const tone = TONES[outcome];
   if (outcome === 'synced') return { tone, title: t('vocabulary.syncState.synced') };
   if (outcome === 'waiting') return savedNotice();
 
-  const failure = items.find((item) => item.failure)?.failure;
-  const unseen = items.flatMap((item) => item.unseenEvents ?? []).at(-1);
+  const { failure, unseenEvent } = setbacksOf(outbox.itemsOf(draftId));
   return {
     tone,
     title: t(failure ? 'vocabulary.syncState.error' : 'drafts.conflict.title'),
-    body: failure ? wordItemFailure(failure) : unseen && wordUnseenEvent(unseen),
+    body: failure ? wordItemFailure(failure) : unseenEvent && wordUnseenEvent(unseenEvent),
     link: DRAFTS,
   };
 }

@@ -1,5 +1,7 @@
 import { hasRole } from '@lanetend/rules';
 
+import { setbacksOf } from './setbacks';
+
 const BATCH_ROLES = { dispatch: ['dispatcher'], close: ['manager', 'steward'] };
 
 /** The actions that this user can take on several orders at once. */
@@ -8,8 +10,7 @@ export const batchActionsOf = (user) =>
 
 const outcomeOfDraft = ({ syncState, items }) => ({
   result: syncState === 'local' ? 'waiting' : 'failed',
-  failure: items.find((item) => item.failure)?.failure,
-  unseenEvent: items.flatMap((item) => item.unseenEvents ?? []).at(-1),
+  ...setbacksOf(items),
 });
 
 /**

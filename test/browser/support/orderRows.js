@@ -16,7 +16,7 @@ export const statusChip = (page, name) =>
   page.getByRole('radio', { name: new RegExp(`^${name}( \\d+)?$`) });
 
 /** A list recycles its rows, so their order on screen is not their order in the document. */
-export async function numbersFromTop(page) {
+async function numbersFromTop(page) {
   const texts = await orderRows(page).evaluateAll((rows) =>
     rows
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)

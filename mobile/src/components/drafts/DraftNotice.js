@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useI18n } from '../../i18n';
 import { useDraft } from '../../stores/draftActions';
-import { wordItemFailure } from '../../stores/draftWording';
 import { submitDraft, useSubmission } from '../../stores/submitStore';
+import { setbacksOf } from '../../utils/setbacks';
 import { Button, Notice } from '../ui';
 import ConflictNotice from './ConflictNotice';
+import RefusalNotice from './RefusalNotice';
 
 /** For the page of an order or a task: what of it the office does not have, and what to do. */
 export default function DraftNotice({ id }) {
@@ -15,19 +16,14 @@ export default function DraftNotice({ id }) {
   const going = useSubmission(({ goingAtOnce }) => goingAtOnce.includes(id));
   if (!draft || going) return null;
 
-  const failure = draft.items.find((item) => item.failure)?.failure;
   const button = (key, onPress) => <Button variant="outlined" label={t(key)} onPress={onPress} />;
   return (
     <>
       <ConflictNotice draft={draft} />
-      {failure && (
-        <Notice
-          tone="danger"
-          title={t('vocabulary.syncState.error')}
-          message={wordItemFailure(failure)}
-          action={button('drafts.review', () => navigation.navigate('Drafts'))}
-        />
-      )}
+      <RefusalNotice
+        failure={setbacksOf(draft.items).failure}
+        action={button('drafts.review', () => navigation.navigate('Drafts'))}
+      />
       {draft.syncState === 'local' && (
         <Notice
           tone="warning"

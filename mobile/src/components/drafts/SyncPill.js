@@ -8,8 +8,8 @@ const LOOKS = {
 };
 
 /** Marks an order, event, task or result that the office does not have. Nothing once it does. */
-export default function SyncPill({ syncState, ...pill }) {
+export default function SyncPill({ syncState }) {
   const { t } = useI18n();
   const look = LOOKS[syncState];
-  return look ? <Pill testID="sync-pill" {...look} label={t(look.label)} {...pill} /> : null;
+  return look ? <Pill testID="sync-pill" {...look} label={t(look.label)} /> : null;
 }

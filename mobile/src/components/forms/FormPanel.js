@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { Button, Panel } from '../ui';
+import { Panel } from '../ui';
 import DiscardDialog from './DiscardDialog';
 import Form from './Form';
 import SubmitButton from './SubmitButton';
@@ -10,7 +10,6 @@ import SubmitButton from './SubmitButton';
 export default function FormPanel({
   form,
   submitLabel,
-  dismissLabel,
   danger = false,
   onClose,
   children,
@@ -30,12 +29,7 @@ export default function FormPanel({
     <Form form={form}>
       <Panel
         onClose={askToClose}
-        footer={
-          <>
-            <SubmitButton label={submitLabel} variant={danger ? 'danger' : 'filled'} />
-            {dismissLabel && <Button variant="quiet" label={dismissLabel} onPress={askToClose} />}
-          </>
-        }
+        footer={<SubmitButton label={submitLabel} variant={danger ? 'danger' : 'filled'} />}
         {...panel}
       >
         {children}

@@ -6,7 +6,7 @@ import DiscardDialog from './DiscardDialog';
 import { useEnclosingForm } from './Form';
 
 /** Put inside a `Form`, it asks before its screen is left with unsaved changes. */
-export default function LeaveGuard({ onDiscard }) {
+export default function LeaveGuard() {
   const navigation = useNavigation();
   const { control, isSending } = useEnclosingForm();
   const { isDirty, isSubmitSuccessful } = useFormState({ control });
@@ -18,8 +18,7 @@ export default function LeaveGuard({ onDiscard }) {
     else setHeldMove(data.action);
   });
 
-  async function leave() {
-    await onDiscard?.();
+  function leave() {
     setHeldMove(null);
     navigation.dispatch(heldMove);
   }

@@ -5,15 +5,10 @@ import { Pill } from '../ui';
 
 const TONES = { due: 'info', in_progress: 'active', done: 'success', overdue: 'danger' };
 
-export default function TaskStatus({ task, size }) {
+export default function TaskStatus({ task }) {
   const { t } = useI18n();
   const status = taskStatus(task, useToday());
   return (
-    <Pill
-      testID="task-status"
-      label={t(`inspections.status.${status}`)}
-      tone={TONES[status]}
-      size={size}
-    />
+    <Pill testID="task-status" label={t(`inspections.status.${status}`)} tone={TONES[status]} />
   );
 }

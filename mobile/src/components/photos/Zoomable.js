@@ -27,7 +27,7 @@ export default function Zoomable({ onSwipe, children }) {
     });
 
   function endDrag({ translationX }) {
-    if (scale === 1 && Math.abs(translationX) > SWIPE_DISTANCE) onSwipe?.(-Math.sign(translationX));
+    if (scale === 1 && Math.abs(translationX) > SWIPE_DISTANCE) onSwipe(-Math.sign(translationX));
   }
 
   const gestures = Gesture.Simultaneous(

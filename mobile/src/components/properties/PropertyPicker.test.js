@@ -64,7 +64,7 @@ test('on a phone, nothing limits, shrinks or clips a name in the picker', async 
 test('a screen reader hears the whole name, the code and which row is chosen', async () => {
   await openPicker();
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
-    `${HARD_NAMES.TWINB}, TWINB, 暂无在办工单`,
+    `${HARD_NAMES.TWINB}, TWINB, 暂无未关单的工单`,
   );
 });
 

@@ -5,7 +5,7 @@ import { takeActionOnEach } from '../../stores/orderActions';
 import PropertiesOf from '../orders/PropertiesOf';
 import { Column, Notice, Text } from '../ui';
 import CandidatePanel from './CandidatePanel';
-import UrgencyFields from './UrgencyFields';
+import DispatchUrgency from './DispatchUrgency';
 
 /**
  * Gives orders to the person who is tapped. Mount it to open it: it acts on the orders as they were
@@ -50,7 +50,7 @@ export default function DispatchPanel({ orders: ordersNow, onDone, onClose }) {
           >{`${sole.location} · ${sole.description}`}</Text>
         )}
         <PropertiesOf orders={orders} />
-        <UrgencyFields orders={orders} changes={changes} onChange={setChanges} />
+        <DispatchUrgency orders={orders} changes={changes} onChange={setChanges} />
       </Column>
       {heldCount > 0 && (
         <Notice tone="warning" message={t('pool.dispatch.takesAway', { count: heldCount })} />

@@ -44,7 +44,7 @@ function AssigneeField({ value, onChange, error, propertyId, type, optional = fa
         error={error}
         text={person?.name}
         placeholder={optional ? t('pool.staff.leaveInPool') : undefined}
-        hint={propertyId ? undefined : t('pool.staff.propertyFirst')}
+        hint={propertyId ? undefined : t('properties.chooseFirst')}
         disabled={!propertyId}
         onPress={() => setOpen(true)}
         onClear={optional ? () => onChange(null) : undefined}

@@ -39,7 +39,6 @@ export default {
     submit: '提交审批',
     entered: '已提交，等待%{name}审批',
     fixedOnceSent: '提交后不能修改合同内容和附件。',
-    propertyFirst: '请先选择项目。',
     noApprover: '该项目还没有项目经理，请管理员先指定一位。',
   },
   en: {
@@ -82,7 +81,6 @@ export default {
     submit: 'Send for approval',
     entered: 'Sent to %{name} for approval',
     fixedOnceSent: 'The contract and its attachments cannot be changed once sent.',
-    propertyFirst: 'Choose the property first.',
     noApprover: 'This property has no manager yet. An administrator can assign one.',
   },
 };

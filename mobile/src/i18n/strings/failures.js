@@ -5,7 +5,7 @@ export default {
     not_a_photo: '无法读取这张照片，请换一张。',
     camera_denied: '拍照需要相机权限。',
     camera_failed: '相机无法打开，可能正被其他应用使用。',
-    camera_insecure: '浏览器只允许 HTTPS 网页使用相机。请改用手机应用，或请管理员开通 HTTPS。',
+    camera_insecure: '浏览器只允许 HTTPS 网页使用相机。请改用手机应用，或请管理员开启 HTTPS。',
     bad_address: '请输入服务器地址，如 lanetend.example.com。',
     plain_http: '连不上这个地址。手机通常只允许 HTTPS，请向管理员索取 https:// 开头的地址。',
     drafts_waiting: '还有未提交的记录。',

@@ -41,7 +41,7 @@ export default {
       start: '多选',
       end: '退出多选',
       all: '全选',
-      none: '全不选',
+      none: '取消全选',
       prompt: '点选要处理的工单',
       count: '已选 %{count} 单',
       most: '已选 %{count} 单，已达上限',
@@ -70,9 +70,7 @@ export default {
       urgencyKept: '各单的紧急程度和时限不变',
       adjust: '调整',
       takesAway: '其中 %{count} 单已有处理人，将被改派。',
-      dueOtherwise: '不填则为 %{time}',
-      dueEach: '不填则按各单的紧急程度计算',
-      duePassed: '这个时间已经过去，派出后即为超时。',
+      dueEach: '不填则按各单的紧急程度计算。',
     },
     staff: {
       me: '%{name}（我）',
@@ -84,7 +82,6 @@ export default {
       none: '还没有一线员工',
       noneLine: '请管理员为这个项目添加一线员工。',
       leaveInPool: '暂不派单',
-      propertyFirst: '请先选择项目',
     },
     load: {
       free: '空闲',
@@ -174,9 +171,7 @@ export default {
       urgencyKept: 'Each keeps its priority and deadline',
       adjust: 'Change',
       takesAway: '%{count} of these will be taken from the current assignee.',
-      dueOtherwise: 'If left empty: %{time}',
-      dueEach: 'If left empty, each follows its priority',
-      duePassed: 'This time has passed, so the order will be overdue at once.',
+      dueEach: 'If empty, each follows its priority.',
     },
     staff: {
       me: '%{name} (me)',
@@ -188,7 +183,6 @@ export default {
       none: 'No field staff yet',
       noneLine: 'Ask an administrator to add field staff to this property.',
       leaveInPool: 'Leave in the pool',
-      propertyFirst: 'Choose the property first',
     },
     load: {
       free: 'Free',

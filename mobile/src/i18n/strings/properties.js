@@ -1,14 +1,15 @@
 export default {
   zh: {
     title: '选择项目',
+    chooseFirst: '请先选择项目。',
     switch: '切换项目，当前：%{name}',
     search: '搜索项目名称、编码或拼音',
     searchHint: '名称、编码或拼音',
     recent: '最近使用',
     chosen: '已选',
     others: '其他项目',
-    open: '在办 %{count} 单',
-    noneOpen: '暂无在办工单',
+    open: '%{count} 张未关单',
+    noneOpen: '暂无未关单的工单',
     total: '共 %{count} 个项目',
     found: '找到 %{count} 个项目',
     noMatch: '没有找到相关项目',
@@ -25,6 +26,7 @@ export default {
   },
   en: {
     title: 'Properties',
+    chooseFirst: 'Choose the property first.',
     switch: 'Change property, now: %{name}',
     search: 'Search properties by name, code or pinyin',
     searchHint: 'Name, code or pinyin',

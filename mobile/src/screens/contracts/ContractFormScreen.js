@@ -93,7 +93,7 @@ function FormApprover({ form: { control, setValue } }) {
       label={t('contracts.approver')}
       options={approvers.map(({ id, name }) => ({ value: id, label: name }))}
       hint={
-        approvers.length === 0 && t(propertyId ? 'contracts.noApprover' : 'contracts.propertyFirst')
+        approvers.length === 0 && t(propertyId ? 'contracts.noApprover' : 'properties.chooseFirst')
       }
     />
   );

@@ -1,37 +1,21 @@
 import { equipmentInput, LIMITS } from '@lanetend/rules';
 import { useState } from 'react';
 
+import EditPage from '../../components/admin/EditPage';
 import FormFiles from '../../components/documents/FormFiles';
 import useFormWithFiles from '../../components/documents/useFormWithFiles';
 import { Form, FormText, LeaveGuard, SubmitButton } from '../../components/forms';
 import FormProperty from '../../components/properties/FormProperty';
 import PropertyLine from '../../components/properties/PropertyLine';
-import { QueryState, Screen, ScreenHeader, showToast } from '../../components/ui';
+import { Screen, showToast } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { fetchEquipment, patchEquipment, postEquipment } from '../../lib/equipmentClient';
 import { useChosenPropertyId } from '../../stores/propertyStore';
-import { send, useRequest } from '../../stores/requests';
+import { send } from '../../stores/requests';
 import { newId } from '../../utils/ids';
 
-export default function EquipmentFormScreen({ navigation, route }) {
-  const { t } = useI18n();
-  const id = route.params?.id;
-  // Never a remembered copy: saving it would take off documents that someone has added since.
-  const query = useRequest(
-    fetchEquipment,
-    { id },
-    { queryKey: ['equipment to edit', id], enabled: Boolean(id), gcTime: 0 },
-  );
-  const header = (
-    <ScreenHeader title={t(id ? 'equipment.edit' : 'equipment.add')} onBack={navigation.goBack} />
-  );
-
-  if (!id || query.data) return <EquipmentForm saved={query.data} header={header} />;
-  return (
-    <Screen header={header}>
-      <QueryState query={query} />
-    </Screen>
-  );
+export default function EquipmentFormScreen() {
+  return <EditPage words="equipment" fetchRecord={fetchEquipment} editor={EquipmentForm} />;
 }
 
 function EquipmentForm({ saved, header }) {

@@ -1,7 +1,7 @@
 import SignOutButton from '../../components/drafts/SignOutButton';
 import { LinkRow, RowGroup, Screen, ScreenHeader } from '../../components/ui';
 import { useI18n } from '../../i18n';
-import { useSession } from '../../stores/sessionStore';
+import { useUser } from '../../stores/sessionStore';
 import InsecureNotice from '../account/InsecureNotice';
 import PreferencesCard from './PreferencesCard';
 import ProfileCard from './ProfileCard';
@@ -9,7 +9,7 @@ import ProfileCard from './ProfileCard';
 /** `links` are the rows that the route files declare for this user. */
 export default function MoreScreen({ navigation, links }) {
   const { t } = useI18n();
-  const user = useSession((session) => session.user);
+  const user = useUser();
 
   return (
     <Screen

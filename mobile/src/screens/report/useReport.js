@@ -1,11 +1,10 @@
-import { fieldMessages, orderReportQuery, shiftDay, siteDay } from '@lanetend/rules';
+import { fieldMessages, orderReportQuery, shiftDay } from '@lanetend/rules';
 import { useState } from 'react';
 
-import { useI18n, useNow } from '../../i18n';
+import { useI18n, useToday } from '../../i18n';
 import { fetchOrderReport } from '../../lib/reportsClient';
 import { useChosenPropertyId } from '../../stores/propertyStore';
 import { useRequest } from '../../stores/requests';
-import { siteOffsetMinutes } from '../../utils/siteClock';
 
 const monthUpTo = (day) => ({ from: `${day.slice(0, 7)}-01`, to: day });
 
@@ -23,7 +22,7 @@ export default function useReport() {
   const { locale } = useI18n();
   const [propertyId, chooseProperty] = useState(useChosenPropertyId());
   const [period, choosePeriod] = useState('thisMonth');
-  const today = siteDay(useNow(), siteOffsetMinutes());
+  const today = useToday();
 
   const filters = { propertyId, ...(typeof period === 'string' ? PERIODS[period](today) : period) };
   const { success, error } = orderReportQuery.safeParse(filters);

@@ -2,6 +2,7 @@ import { LIMITS, ORDER_TYPES, ROLES, userInput, userPatch } from '@lanetend/rule
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 
+import EditPage from '../../../components/admin/EditPage';
 import { Form, FormChoices, FormText, LeaveGuard, SubmitButton } from '../../../components/forms';
 import FormProperties from '../../../components/properties/FormProperties';
 import { Notice, QueryState, Screen } from '../../../components/ui';
@@ -10,7 +11,6 @@ import { fetchAccount, listAllProperties, saveAccount } from '../../../lib/admin
 import { useChosenPropertyId } from '../../../stores/propertyStore';
 import { useRequest } from '../../../stores/requests';
 import { useUser } from '../../../stores/sessionStore';
-import EditPage from '../EditPage';
 import useRecordForm from '../useRecordForm';
 import AccountActions from './AccountActions';
 import FormGivenPassword from './FormGivenPassword';

@@ -13,7 +13,7 @@ export default function FormInspector({ propertyId, saved }) {
   const staff = useWork((work) => work.staff);
 
   function hintFor(id) {
-    if (!propertyId) return t('admin.routes.propertyFirst');
+    if (!propertyId) return t('properties.chooseFirst');
     return saved?.needsAssignee && id === saved.assigneeId && t('admin.routes.assigneeGone');
   }
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import EditPage from '../../../components/admin/EditPage';
 import {
   Form,
   FormChoice,
@@ -17,7 +18,6 @@ import { Screen, Text } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { fetchRoute, saveRoute } from '../../../lib/adminClient';
 import { useChosenPropertyId } from '../../../stores/propertyStore';
-import EditPage from '../EditPage';
 import useRecordForm from '../useRecordForm';
 import FormInspector from './FormInspector';
 import RouteItems, { BLANK_ITEM } from './RouteItems';

@@ -2,11 +2,11 @@ import { actionFormInput, lastChangeOf } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import RefusalNotice from '../../../components/drafts/RefusalNotice';
 import RestoredNotice from '../../../components/drafts/RestoredNotice';
 import useSavedForm from '../../../components/drafts/useSavedForm';
 import { Form } from '../../../components/forms';
 import { hasLargeText } from '../../../components/hasLargeText';
-import RefusalNotice from '../../../components/orders/fields/RefusalNotice';
 import useRefusedFields from '../../../components/orders/fields/useRefusedFields';
 import { FactLine, Screen, ScreenHeader } from '../../../components/ui';
 import { useI18n } from '../../../i18n';

@@ -1,12 +1,12 @@
 import { hasRole, orderInput } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
 
+import RefusalNotice from '../../../components/drafts/RefusalNotice';
 import RestoredNotice from '../../../components/drafts/RestoredNotice';
 import useSavedForm from '../../../components/drafts/useSavedForm';
 import { Form, SubmitButton } from '../../../components/forms';
 import ChargeFields from '../../../components/orders/fields/ChargeFields';
 import CustomerFields from '../../../components/orders/fields/CustomerFields';
-import RefusalNotice from '../../../components/orders/fields/RefusalNotice';
 import SubjectFields from '../../../components/orders/fields/SubjectFields';
 import UrgencyFields from '../../../components/orders/fields/UrgencyFields';
 import useRefusedFields from '../../../components/orders/fields/useRefusedFields';

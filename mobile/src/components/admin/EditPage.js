@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { QueryState, Screen, ScreenHeader } from '../../components/ui';
 import { useI18n } from '../../i18n';
-import { useRequest } from '../../stores/requests';
+import { requestKey, useRequest } from '../../stores/requests';
+import { QueryState, Screen, ScreenHeader } from '../ui';
 
 /**
  * Reads the record that the route's `id` names, never from a remembered copy, and then shows
@@ -12,7 +12,9 @@ export default function EditPage({ words, fetchRecord, editor: Editor }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const id = useRoute().params?.id;
-  const query = useRequest(fetchRecord, { id }, { enabled: Boolean(id), gcTime: 0 });
+  // Saving another screen's copy would undo what someone has changed since it was read.
+  const queryKey = [...requestKey(fetchRecord, { id }), 'to edit'];
+  const query = useRequest(fetchRecord, { id }, { queryKey, enabled: Boolean(id), gcTime: 0 });
   const header = (
     <ScreenHeader title={t(`${words}.${id ? 'edit' : 'add'}`)} onBack={navigation.goBack} />
   );

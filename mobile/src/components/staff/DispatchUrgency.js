@@ -7,7 +7,7 @@ import { Button, Column, FactLine, FieldFrame, InstantField, Row, Segments } fro
 const sharedValue = (values) => (new Set(values).size === 1 ? values[0] : null);
 
 /** The priority and deadline of `orders` in one line, which unfolds to make `changes` to them. */
-export default function UrgencyFields({ orders, changes, onChange }) {
+export default function DispatchUrgency({ orders, changes, onChange }) {
   const { t, optionsOf, formatInstant } = useI18n();
   const now = useNow();
   const [unfolded, setUnfolded] = useState(false);
@@ -39,8 +39,11 @@ export default function UrgencyFields({ orders, changes, onChange }) {
   }
 
   const priorityLabel = t('vocabulary.orderField.priority');
-  const hintWhenEmpty = t(time ? 'pool.dispatch.dueOtherwise' : 'pool.dispatch.dueEach', { time });
-  const hintWhenSet = Date.parse(changes.dueAt) < now ? t('pool.dispatch.duePassed') : undefined;
+  const hintWhenEmpty = t(time ? 'order.fields.deadlineOtherwise' : 'pool.dispatch.dueEach', {
+    time,
+  });
+  const hintWhenSet =
+    Date.parse(changes.dueAt) < now ? t('order.fields.deadlinePassed') : undefined;
   return (
     <Column>
       <FieldFrame label={priorityLabel}>
