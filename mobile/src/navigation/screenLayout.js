@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HIDDEN_SCREENS } from './hiddenScreens';
@@ -13,10 +14,11 @@ export default function screenLayout({ navigation, children }) {
   );
 }
 
-/** Keeps a covered screen out of the keyboard's reach. */
+/** Keeps a covered screen out of the keyboard's reach, once the one that covers it has been drawn. */
 function Scene({ children }) {
-  const isOpen = useIsFocused();
-  return <View style={[styles.scene, !isOpen && HIDDEN_SCREENS.style]}>{children}</View>;
+  const covered = !useIsFocused();
+  const hidden = useDeferredValue(covered) && covered;
+  return <View style={[styles.scene, hidden && HIDDEN_SCREENS.style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({ scene: { flex: 1 } });

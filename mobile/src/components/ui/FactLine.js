@@ -9,9 +9,12 @@ import Text from './Text';
 function FactLine({ icon, color = 'textQuiet', ...text }) {
   return (
     <View style={styles.line}>
-      <View style={[styles.icon, { height: scaledLength(typography.prose.lineHeight) }]}>
-        <Icon name={icon} size={16} color={color} />
-      </View>
+      <Icon
+        name={icon}
+        size={16}
+        color={color}
+        lineHeight={scaledLength(typography.prose.lineHeight)}
+      />
       <Text color={color} style={styles.fact} {...text} />
     </View>
   );
@@ -21,6 +24,5 @@ export default memo(FactLine);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, maxWidth: '100%' },
-  icon: { justifyContent: 'center' },
   fact: { flexGrow: 1 },
 });

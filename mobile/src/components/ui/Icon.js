@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTheme } from '../../theme';
 
 /** Decoration: the control or the text beside it carries the name. */
-function Icon({ name, size = 20, color = 'textQuiet', style }) {
+function Icon({ name, size = 20, color = 'textQuiet', lineHeight, style }) {
   const { colors, tones } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -12,7 +12,7 @@ function Icon({ name, size = 20, color = 'textQuiet', style }) {
       name={name}
       size={size}
       color={colors[color] ?? tones[color].text}
-      style={style}
+      style={[{ lineHeight }, style]}
     />
   );
 }

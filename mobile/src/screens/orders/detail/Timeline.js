@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card } from '../../../components/ui';
@@ -9,10 +9,13 @@ import TimelineEntry from './TimelineEntry';
 
 const AT_FIRST = 12;
 
-/** Who did what, the latest first. */
+/** Who did what, the latest first. It ends the page, so the rest is shown without waiting for it. */
 export default function Timeline({ events }) {
   const { t } = useI18n();
   const [whole, setWhole] = useState(false);
+  const isDue = useDeferredValue(true, false);
+  if (!isDue) return null;
+
   const latestFirst = nameEvents(events).reverse();
   const shown = whole ? latestFirst : latestFirst.slice(0, AT_FIRST);
   const count = events.length - shown.length;

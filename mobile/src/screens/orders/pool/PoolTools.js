@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ExportButton from '../../../components/report/ExportButton';
@@ -7,16 +8,20 @@ import { choosePoolView } from '../../../stores/poolStore';
 import { radius, space } from '../../../theme';
 import { isEndedStatus, toOrdersQuery } from '../../../utils/poolFilters';
 
-function Tool({ icon, words, color = 'textQuiet', ...tappable }) {
+const sortBy = (sort) => choosePoolView({ sort });
+const showOverdue = (overdue) => choosePoolView({ overdue });
+
+/** A tap calls `onPress(value)`. */
+const Tool = memo(function Tool({ icon, words, color = 'textQuiet', value, onPress, ...tappable }) {
   return (
-    <Tappable style={styles.tool} {...tappable}>
+    <Tappable style={styles.tool} onPress={() => onPress(value)} {...tappable}>
       <Icon name={icon} size={16} color={color} />
       <Text color={color} strong>
         {words}
       </Text>
     </Tappable>
   );
-}
+});
 
 /** The line over the rows: what is late, the order of the rows, and selecting several. */
 export default function PoolTools({ view, overdueCount, selection, atDesk }) {
@@ -32,7 +37,8 @@ export default function PoolTools({ view, overdueCount, selection, atDesk }) {
           icon="swap-vertical"
           words={sortName}
           label={t('pool.sort.label', { current: sortName, next: t(`pool.sort.${otherSort}`) })}
-          onPress={() => choosePoolView({ sort: otherSort })}
+          value={otherSort}
+          onPress={sortBy}
         />
       )}
       {overdueCount > 0 && (
@@ -42,7 +48,8 @@ export default function PoolTools({ view, overdueCount, selection, atDesk }) {
           icon={view.overdue ? 'check' : 'clock-alert-outline'}
           color="danger"
           words={t('pool.load.overdue', { count: overdueCount })}
-          onPress={() => choosePoolView({ overdue: !view.overdue })}
+          value={!view.overdue}
+          onPress={showOverdue}
         />
       )}
       <View style={[styles.end, atDesk && styles.airy]}>
@@ -57,7 +64,7 @@ export default function PoolTools({ view, overdueCount, selection, atDesk }) {
             }
             color="accentText"
             words={t('pool.select.start')}
-            onPress={selection.ticked ? selection.end : () => selection.selectOnly([])}
+            onPress={selection.ticked ? selection.end : selection.start}
           />
         )}
       </View>

@@ -19,7 +19,8 @@ export default function useSelection() {
     });
   }, []);
   const selectOnly = useCallback((orders) => setTicked(byId(orders)), []);
+  const start = useCallback(() => setTicked(new Map()), []);
   const end = useCallback(() => setTicked(null), []);
 
-  return { ticked, toggle, selectOnly, end };
+  return { ticked, toggle, selectOnly, start, end };
 }
