@@ -1,26 +1,22 @@
+import { insertCopies } from './row-copies.js';
+
 const TIMESTAMP = 1184;
 
 /** Copy number `n` is of one of the orders $1, and goes to one of the properties $2. */
 const COPIES = `(select n, n * $4::interval as age, ($2::uuid[])[1 + n % cardinality($2::uuid[])] as home,
-    ($1::uuid[])[1 + n / cardinality($2::uuid[]) % cardinality($1::uuid[])] as model
+    ($1::uuid[])[1 + n / cardinality($2::uuid[]) % cardinality($1::uuid[])] as model_id
   from generate_series($3::int, 1, -1) as n) as copy`;
 
 const idOfCopy = (column) => `uuid_in(overlay(overlay(md5(${column}::text || n) placing '4' from 13)
   placing '8' from 17)::cstring)`;
 
-async function copyRows(driver, table, modelColumn, changes, parameters) {
-  const { fields } = await driver.query(`select * from ${table} limit 0`);
-  const values = fields.map(
-    ({ name, dataTypeID }) => changes[name] ?? (dataTypeID === TIMESTAMP ? `${name} - age` : name),
-  );
-  // With `offset 0` the rows are written copy by copy, oldest first, as real work would be.
-  await driver.query(
-    `insert into ${table} select ${values} from ${COPIES},
-      lateral (select * from ${table} where ${modelColumn} = model offset 0) as original`,
+// With `offset 0` the rows are written copy by copy, oldest first, as real work would be.
+const copyRows = (driver, table, modelColumn, changes, parameters) =>
+  insertCopies(driver, table, {
+    from: `${COPIES}, lateral (select * from ${table} where ${modelColumn} = model_id offset 0) as model`,
+    valueOf: ({ name, dataTypeID }) => (dataTypeID === TIMESTAMP ? `${name} - age` : changes[name]),
     parameters,
-  );
-  await driver.query(`analyze ${table}`);
-}
+  });
 
 /**
  * Writes `count` copies of an order, or of several in turn, straight into a server's database. Each
