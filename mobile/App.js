@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from './src/components/ui';
+import { hideToast, ToastHost } from './src/components/ui';
 import { setLocale } from './src/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 import toastNotice from './src/navigation/toastNotice';
@@ -12,6 +12,7 @@ import { onNotice } from './src/stores/noticeStore';
 import { openApp } from './src/stores/openApp';
 import { usePreferences } from './src/stores/preferencesStore';
 import { queryClient } from './src/stores/requests';
+import { useSession } from './src/stores/sessionStore';
 import { ThemeProvider, useAppFonts } from './src/theme';
 
 SplashScreen.preventAutoHideAsync();
@@ -22,6 +23,12 @@ export default function App() {
   const ready = useAppFonts() && isOpen;
 
   useEffect(() => onNotice(toastNotice), []);
+
+  // What one user was told is not left over the next one's sign-in.
+  useEffect(
+    () => useSession.subscribe((now, before) => before.user && !now.user && hideToast()),
+    [],
+  );
 
   useEffect(() => {
     openApp().finally(() => setIsOpen(true));

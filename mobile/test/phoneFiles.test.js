@@ -156,6 +156,23 @@ test('field failure 3: so does one whose window was closed, with each shot that 
   expect(await Promise.all(photoIds.map(contentOf))).toEqual(['small sound']);
 });
 
+test('a form that is left before its shot is ready still gets the shot', async () => {
+  let finishShot;
+  ImagePicker.launchCameraAsync.mockImplementationOnce(
+    () => new Promise((resolve) => (finishShot = resolve)),
+  );
+  openForm();
+  await tap('拍照');
+  await waitFor(() => expect(finishShot).toBeDefined());
+  await act(async () => screen.unmount());
+
+  finishShot({ assets: [shotOf('late')] });
+  await waitFor(() => expect(savedForm('order').awaitsPhoto).toBeUndefined());
+  const { photoIds } = savedForm('order').values;
+  expect(await Promise.all(photoIds.map(contentOf))).toEqual(['small late']);
+  expect(interruptedRoute()).toBeUndefined();
+});
+
 test('field failure 2: a saved form is over, whatever the keyboard or a thumb still does', async () => {
   openForm();
   await describeAs('排水沟 du se');

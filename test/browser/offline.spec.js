@@ -11,7 +11,14 @@ import {
   submitSignIn,
   test,
 } from './support/index.js';
-import { expectStored, orderField, raiseOnScreen, saveOrder, shownPart } from './support/orders.js';
+import {
+  expectStored,
+  fillInOrder,
+  orderField,
+  raiseOnScreen,
+  saveOrder,
+  shownPart,
+} from './support/orders.js';
 
 const toast = (page) => page.getByTestId('toast');
 const descriptionsOn = async ({ get }) =>
@@ -204,9 +211,9 @@ test('field failures 7 and 8: drafts outlive an ended sign-in, unseen by the nex
   await expect.poll(() => descriptionsOn(people.steward)).toEqual(['留在本机的']);
 });
 
-test.describe('signing out with a draft', () => {
-  const answer = (page, label) => button(page.getByRole('dialog'), label).click();
+const answer = (page, label) => button(page.getByRole('dialog'), label).click();
 
+test.describe('signing out with a draft', () => {
   test.beforeEach(async ({ page, people, t }) => {
     await goToBasement(page, people.field);
     await raiseEach(page, t, ['还没交的']);
@@ -231,6 +238,23 @@ test.describe('signing out with a draft', () => {
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('还没交的');
     expect(await descriptionsOn(people.field)).toEqual([]);
   });
+});
+
+test('signing out asks before it clears a half-filled form', async ({ page, people, t }) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await signIn(page, people.field, '/orders/new');
+  await fillInOrder(page, t, { description: '写到一半的' });
+  await expect.poll(stored).toContain('写到一半的');
+  await button(page, t('common.back')).click();
+  await openTab(page, 'More');
+
+  await page.getByTestId('sign-out').click();
+  await answer(page, t('drafts.signOut.stay'));
+  expect(await stored()).toContain('写到一半的');
+  await page.getByTestId('sign-out').click();
+  await answer(page, t('drafts.signOut.label'));
+  await expect(page.getByTestId('sign-in-submit')).toBeVisible();
+  expect(await stored()).not.toContain('写到一半的');
 });
 
 test('two tabs keep each other’s drafts', async ({ page, context, people, t }) => {

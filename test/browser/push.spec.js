@@ -98,6 +98,7 @@ test('what was missed while the app was closed is one toast, and is read by open
 }) => {
   await signInListening(page, people.field);
   await page.goto('about:blank');
+  await expect.poll(() => openStreams.size).toBe(0);
   const orders = [];
   for (const job of ['换灯泡', '通下水道', '修门禁'])
     orders.push(await assign(office, people.field, job));
@@ -197,6 +198,15 @@ test('acceptance 12: after sign-out, a push to that user does not reach the devi
   expect(await page.content()).not.toContain('退出后才派的单');
   expect((await listenAs(people.field, { device })).response.statusCode).toBe(404);
   otherPhone.close();
+});
+
+test('a message leaves the screen with its reader', async ({ page, office, people }) => {
+  await signInListening(page, people.field, '/more');
+  await assign(office, people.field, '只给王师傅'.repeat(10));
+  await expect(page.getByTestId('toast')).toContainText('只给王师傅');
+  await page.getByTestId('sign-out').click();
+  await page.getByTestId('sign-in-submit').waitFor();
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });
 
 test('field failure 9: a phone signed out offline shows nothing, to nobody and to its next user', async ({

@@ -8,6 +8,8 @@ import { currentWorkspace } from './sessionStore';
 
 export const savedForm = (key) => currentWorkspace().forms.get(key);
 
+export const hasSavedForms = () => currentWorkspace().forms.entries().length > 0;
+
 /** Merges `changes` into a saved form. New values are a new write, and get a new id. */
 export async function saveForm(key, changes, workspace = currentWorkspace()) {
   const form = { ...workspace?.forms.get(key), ...changes };

@@ -3,24 +3,26 @@ import { useState } from 'react';
 import { useI18n } from '../../i18n';
 import { signOut } from '../../stores/accountActions';
 import { awaitsSubmission } from '../../stores/draftActions';
+import { hasSavedForms } from '../../stores/savedForms';
 import { submitAll } from '../../stores/submitStore';
 import { useWork } from '../../stores/workStore';
-import { Button, Panel, Text } from '../ui';
+import { Button, ConfirmDialog, Panel, Text } from '../ui';
 
 /** Signs out, after a warning if that would lose work. */
 export default function SignOutButton() {
   const { t } = useI18n();
-  const [asking, setAsking] = useState(false);
+  const [askingAbout, askAbout] = useState(null);
   const count = useWork(
     (work) => work.drafts.filter(awaitsSubmission).length + work.unreadableCount,
   );
-  const close = () => setAsking(false);
+  const close = () => askAbout(null);
+  const leave = () => (hasSavedForms() ? askAbout('forms') : signOut());
 
   async function submitFirst() {
     const { outcomes } = await submitAll();
     close();
     // Anything but a clean run is left for the user to read.
-    if ([...outcomes.values()].every((outcome) => outcome === 'synced')) await signOut();
+    if ([...outcomes.values()].every((outcome) => outcome === 'synced')) await leave();
   }
 
   return (
@@ -31,9 +33,20 @@ export default function SignOutButton() {
         icon="logout"
         label={t('drafts.signOut.label')}
         testID="sign-out"
-        onPress={() => (count > 0 ? setAsking(true) : signOut())}
+        onPress={() => (count > 0 ? askAbout('drafts') : leave())}
       />
-      {asking && (
+      {askingAbout === 'forms' && (
+        <ConfirmDialog
+          title={t('drafts.signOut.formsTitle')}
+          message={t('drafts.signOut.formsMessage')}
+          dismissLabel={t('drafts.signOut.stay')}
+          confirmLabel={t('drafts.signOut.label')}
+          danger
+          onConfirm={() => signOut()}
+          onClose={close}
+        />
+      )}
+      {askingAbout === 'drafts' && (
         <Panel placement="center" title={t('drafts.count', { count })} onClose={close}>
           <Text variant="entry" color="textQuiet">
             {t('drafts.signOut.message')}

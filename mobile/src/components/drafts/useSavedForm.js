@@ -63,8 +63,12 @@ export default function useSavedForm(
   /** Notes the field while the camera is in front, since the system may kill the app behind it. */
   async function awaitPhotos(field, add) {
     await keep({ awaitsPhoto: { field, route } });
+    const before = String(getValues(field));
     try {
       await add();
+      // Nothing watches a form that was left while its photos were being shrunk.
+      if (String(getValues(field)) !== before)
+        await quietly(saveForm(key, { values: getValues() }));
     } finally {
       await quietly(isFilledIn() ? saveForm(key, { awaitsPhoto: undefined }) : forgetForm(key));
     }

@@ -36,6 +36,11 @@ export function showToast({ tone = 'success', title, body, onPress }) {
   AccessibilityInfo.announceForAccessibility(words);
 }
 
+export function hideToast() {
+  current = null;
+  Toast.hide();
+}
+
 /** Shows anything thrown, where there is no form to show it in. */
 export function showFailure(failure) {
   const { message, fields } = getI18n().describeFailure(failure);

@@ -59,6 +59,8 @@ export default {
     signOut: {
       label: '退出登录',
       message: '退出登录会清除本机数据，未提交的记录将无法找回。',
+      formsTitle: '还有没填完的内容',
+      formsMessage: '退出登录后，已填写但未保存的文字和照片会被清除。',
       stay: '暂不退出',
       discard: '删除记录并退出',
     },
@@ -135,6 +137,8 @@ export default {
     signOut: {
       label: 'Sign out',
       message: 'Signing out clears this phone, and work that is not submitted will be lost.',
+      formsTitle: 'A form is not finished',
+      formsMessage: 'Signing out clears the text and photos that you have not saved.',
       stay: 'Stay signed in',
       discard: 'Discard and sign out',
     },
