@@ -5,10 +5,11 @@ import Text from './Text';
 
 const CHINESE = /[\u3400-\u9FFF]/;
 
-/** A Chinese name is known by its last two characters, any other by its first letters. */
+/** A Chinese name is known by its last two characters, or with a `·` its first two; any other by its first letters. */
 function initialsOf(name) {
   const words = name.trim().split(/\s+/);
-  if (CHINESE.test(name)) return [...words.join('')].slice(-2).join('');
+  const known = name.includes('·') ? [0, 2] : [-2];
+  if (CHINESE.test(name)) return [...words.join('')].slice(...known).join('');
   return words
     .slice(0, 2)
     .map(([letter]) => letter)
