@@ -2,24 +2,21 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-export const useConnection = create(() => ({
+const useConnection = create(() => ({
   /** The phone says that it has a network. */
   hasNetwork: true,
-  /** Our server answered the last request. */
+  /** Our server answered the last request, and the network has not gone since. */
   serverAnswers: true,
 }));
 
-const selectOnline = ({ hasNetwork, serverAnswers }) => hasNetwork && serverAnswers;
+/** An answer proves a network, whatever the phone says. */
+const selectOnline = ({ serverAnswers }) => serverAnswers;
 
 export const useOnline = () => useConnection(selectOnline);
 
 export const isOnline = () => selectOnline(useConnection.getState());
 
-/** An answer proves a network, whatever the phone said. */
-export const noteContact = (answered) =>
-  useConnection.setState(
-    answered ? { hasNetwork: true, serverAnswers: true } : { serverAnswers: false },
-  );
+export const noteContact = (serverAnswers) => useConnection.setState({ serverAnswers });
 
 function noteNetwork({ isConnected }) {
   if (isConnected === false) useConnection.setState({ hasNetwork: false, serverAnswers: false });

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { fetchMe } from '../lib/accountsClient';
 import { saveUser } from '../offline/savedSignIn';
 import { coalesce } from '../utils/coalesce';
-import { isOnline, onChanceOfContact, useConnection } from './connectionStore';
+import { isOnline, onChanceOfContact } from './connectionStore';
 import { adoptPreferences, sendPreferences } from './preferencesStore';
 import { currentWorkspace, useSession } from './sessionStore';
 
@@ -63,10 +63,7 @@ export function keepFresh() {
   const isBehind = () => useRefresh.getState().failure || !isOnline();
   const timers = [
     setInterval(() => inFront() && refreshWork(), REFRESH_EVERY),
-    setInterval(
-      () => inFront() && useConnection.getState().hasNetwork && isBehind() && refreshWork(),
-      RETRY_EVERY,
-    ),
+    setInterval(() => inFront() && isBehind() && refreshWork(), RETRY_EVERY),
   ];
   const stopListening = onChanceOfContact(refreshWork);
   refreshWork();
