@@ -82,7 +82,15 @@ export const orders = pgTable(
     closedAt: instant(),
   },
   (table) => [
-    index('orders_by_arrival').on(table.propertyId, table.receivedAt, table.id),
+    // Its last three columns let a list pass over a run of newer orders without reading their rows.
+    index('orders_by_arrival').on(
+      table.propertyId,
+      table.receivedAt,
+      table.id,
+      table.createdAt,
+      table.dueAt,
+      table.status,
+    ),
     ...VALUE_FILTERS.map((name) =>
       index(`orders_by_${name.toLowerCase()}`).on(
         table.propertyId,
