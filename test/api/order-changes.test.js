@@ -112,3 +112,18 @@ test.each([
     code: 'cursor_expired',
   });
 });
+
+test('readers at the same place each get the feed as it is now', async () => {
+  const { id: propertyId } = await office.addProperty();
+  const { cursor } = await readChanges({ propertyId });
+  const read = async (limit) => (await readChanges({ propertyId, cursor, limit })).items;
+
+  const first = await raiseOrder(admin, { propertyId });
+  expect([await read(), await read()]).toEqual([[first], [first]]);
+
+  const later = [await raiseOrder(admin, { propertyId }), await raiseOrder(admin, { propertyId })];
+  const cancelled = await act(admin, first, 'cancel', { note: 'Duplicate' });
+  expect(await read(1)).toEqual([later[0]]);
+  expect(await read()).toEqual([...later, cancelled]);
+  expect((await readChanges({ propertyId })).items).toEqual(later);
+});
