@@ -173,6 +173,7 @@ CREATE TABLE "orders" (
 	"property_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"search_text" text NOT NULL,
+	"search_marks" bit(256) NOT NULL,
 	"number" text NOT NULL,
 	"type" "order_type" NOT NULL,
 	"status" "order_status" NOT NULL,
@@ -335,7 +336,7 @@ CREATE INDEX "inspection_tasks_by_day" ON "inspection_tasks" USING btree ("prope
 CREATE INDEX "inspection_tasks_by_assignee" ON "inspection_tasks" USING btree ("assignee_id","due_date");--> statement-breakpoint
 CREATE INDEX "inspection_tasks_unfinished" ON "inspection_tasks" USING btree ("assignee_id") WHERE "inspection_tasks"."finished_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "order_events_by_order" ON "order_events" USING btree ("order_id","revision");--> statement-breakpoint
-CREATE INDEX "orders_by_arrival" ON "orders" USING btree ("property_id","received_at","id","created_at","due_at","status");--> statement-breakpoint
+CREATE INDEX "orders_by_arrival" ON "orders" USING btree ("property_id","received_at","id","created_at","due_at","status","search_marks");--> statement-breakpoint
 CREATE INDEX "orders_by_type" ON "orders" USING btree ("property_id","type","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("property_id","status","received_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_priority" ON "orders" USING btree ("property_id","priority","received_at","id");--> statement-breakpoint

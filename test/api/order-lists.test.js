@@ -1,4 +1,5 @@
 import { HOUR, SECOND } from '@lanetend/rules';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { act, orderIn, raiseOrder } from '../support/index.js';
@@ -109,6 +110,39 @@ test('an order is found under the day it was made, and by its text as edited', a
   expect(await count({ from: '2019-12-10', to: '2019-12-10', q: 'wasp' })).toBe(1);
   expect(await count({ from: '2019-12-11' })).toBe(0);
   expect(await count({ q: order.description })).toBe(0);
+});
+
+test('a search finds exactly the orders that contain it, page by page', async () => {
+  const textOf = (maxLength) =>
+    fc.string({ unit: fc.constantFrom(...'漏水门灯𠮷🌳qz'), minLength: 1, maxLength });
+  const ids = [
+    (await office.addProperty({ code: 'S1' })).id,
+    (await office.addProperty({ code: 'S2' })).id,
+  ];
+  const raised = [];
+  for (const description of fc.sample(textOf(12), { seed: 9, numRuns: 30 })) {
+    server.clock.advance(SECOND);
+    raised.unshift(await raiseOrder(admin, { propertyId: ids[raised.length % 2], description }));
+  }
+
+  const isExact = fc.asyncProperty(
+    textOf(3),
+    fc.subarray(ids, { minLength: 1 }),
+    async (q, propertyId) => {
+      const found = [];
+      let cursor;
+      do {
+        const page = await admin.get('/orders', { q, propertyId, limit: 4, cursor });
+        found.push(...page.items.map(({ id }) => id));
+        cursor = page.nextCursor;
+      } while (cursor);
+      const holders = raised.filter(
+        (order) => propertyId.includes(order.propertyId) && order.description.includes(q),
+      );
+      expect(found).toEqual(holders.map(({ id }) => id));
+    },
+  );
+  await fc.assert(isExact, { seed: 9, numRuns: 60 });
 });
 
 test.each([1, 3])(

@@ -3,7 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { childRows } from '../../../shared/db/sql.js';
 import { orderEvents, orders } from '../schemas/orders.schema.js';
 
-const { searchText, ...orderColumns } = getTableColumns(orders);
+const { searchText, searchMarks, ...orderColumns } = getTableColumns(orders);
 const { revision, ...eventColumns } = getTableColumns(orderEvents);
 
 export const LISTED_ORDER = orderColumns;

@@ -1,12 +1,13 @@
 import { OPEN_STATUSES, PERIODS, UNFINISHED_STATUSES } from '@lanetend/rules';
 import { Injectable } from '@nestjs/common';
-import { and, desc, gt, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { scopeOf } from '../../../shared/access.js';
 import { Repository } from '../../../shared/db/repository.js';
 import { anyOf, arrayParam, containsText } from '../../../shared/db/sql.js';
 import { orders, statusIn, VALUE_FILTERS } from '../schemas/orders.schema.js';
+import { searchMarksOf } from '../schemas/search-marks.js';
 import { LISTED_ORDER, WHOLE_ORDER } from './order-columns.js';
 
 const { id, revision, createdAt, receivedAt } = orders;
@@ -42,26 +43,23 @@ export class OrderListsRepository extends Repository {
   ).prepare('orders_changes');
 
   // A filtered list is planned afresh, because the best index depends on the values.
-  #unfiltered = this.#latestOf(
-    sql.placeholder('propertyId'),
-    undefined,
-    sql.placeholder('count'),
-  ).prepare('orders_latest');
+  #unfiltered = this.#latestOf(sql.placeholder('propertyId'), {}, sql.placeholder('count')).prepare(
+    'orders_latest',
+  );
 
   /** The latest `count` orders that match. */
   latest({ propertyIds }, filters, count) {
-    const condition = matching(filters);
     if (propertyIds.length === 1) {
       const [propertyId] = propertyIds;
-      return condition
-        ? this.#latestOf(propertyId, condition, count)
+      return matching(filters)
+        ? this.#latestOf(propertyId, filters, count)
         : this.#unfiltered.execute({ propertyId, count });
     }
 
     // An index is in order only within a property, so take the latest of each and merge them.
     const chosenIds = sql`select candidate.id
       from unnest(${arrayParam(propertyIds)}::uuid[]) as property(id),
-        lateral ${this.#latestOf(sql`property.id`, condition, count, { id, receivedAt })} as candidate
+        lateral ${this.#latestOf(sql`property.id`, filters, count, { id, receivedAt })} as candidate
       order by candidate.received_at desc, candidate.id desc limit ${count}`;
     return this.unscoped
       .select(LISTED_ORDER)
@@ -100,11 +98,25 @@ export class OrderListsRepository extends Repository {
     return changed.sort((a, b) => a.revision - b.revision).slice(0, count);
   }
 
-  #latestOf(propertyId, condition, count, columns = LISTED_ORDER) {
-    return this.select(scopeOf(propertyId), orders, columns)
-      .where(condition)
-      .orderBy(...LATEST_FIRST)
+  #latestOf(propertyId, filters, count, columns = LISTED_ORDER) {
+    const found = this.select(scopeOf(propertyId), orders, columns).where(matching(filters));
+    if (!filters.q) return found.orderBy(...LATEST_FIRST).limit(count);
+
+    const likely = this.#likelyToHold(propertyId, filters).as('likely');
+    return found
+      .innerJoin(likely, eq(likely.id, id))
+      .orderBy(desc(likely.receivedAt), desc(likely.id))
       .limit(count);
+  }
+
+  /** A property's rows lie scattered, so a search first rules out what it can from the index alone. */
+  #likelyToHold(propertyId, { q, start, end, cursor }) {
+    const marks = searchMarksOf(q);
+    return this.select(scopeOf(propertyId), orders, { id, receivedAt })
+      .where(
+        and(sql`${orders.searchMarks} & ${marks} = ${marks}`, matching({ start, end, cursor })),
+      )
+      .orderBy(...LATEST_FIRST);
   }
 
   #changed(condition) {

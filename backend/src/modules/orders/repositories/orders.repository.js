@@ -6,6 +6,7 @@ import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository
 import { placeholdersFor } from '../../../shared/db/sql.js';
 import { properties } from '../../accounts/schemas/accounts.schema.js';
 import { orderEvents, orders, statusIn } from '../schemas/orders.schema.js';
+import { searchMarksOf } from '../schemas/search-marks.js';
 import { WHOLE_ORDER } from './order-columns.js';
 
 const GIVEN_ORDER = placeholdersFor(getTableColumns(orders));
@@ -15,7 +16,9 @@ const hasGivenId = eq(orders.id, sql.placeholder('id'));
 function valuesOf(order) {
   const event = { ...order.events.at(-1), revision: order.revision };
   const eventValues = Object.entries(event).map(([key, value]) => [`event.${key}`, value]);
-  return { ...order, searchText: orderSearchText(order), ...Object.fromEntries(eventValues) };
+  const searchText = orderSearchText(order);
+  const searchMarks = searchMarksOf(searchText);
+  return { ...order, searchText, searchMarks, ...Object.fromEntries(eventValues) };
 }
 
 @Injectable()

@@ -8,6 +8,7 @@ import {
 import { inArray, isNotNull } from 'drizzle-orm';
 import {
   bigint,
+  bit,
   boolean,
   index,
   integer,
@@ -20,6 +21,7 @@ import {
 
 import { instant, jsonValue } from '../../../shared/db/columns.js';
 import { orderType, propertyRef, userRef } from '../../accounts/schemas/accounts.schema.js';
+import { MARK_COUNT } from './search-marks.js';
 
 export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
 export const orderPriority = pgEnum('order_priority', PRIORITIES);
@@ -46,6 +48,7 @@ export const orders = pgTable(
     /** The property's revision at this order's last event. */
     revision: bigint({ mode: 'number' }).notNull(),
     searchText: text().notNull(),
+    searchMarks: bit({ dimensions: MARK_COUNT }).notNull(),
     number: text().notNull(),
     type: orderType().notNull(),
     status: orderStatus().notNull(),
@@ -82,7 +85,7 @@ export const orders = pgTable(
     closedAt: instant(),
   },
   (table) => [
-    // Its last three columns let a list pass over a run of newer orders without reading their rows.
+    // Its last four columns let a list pass over orders without reading their rows.
     index('orders_by_arrival').on(
       table.propertyId,
       table.receivedAt,
@@ -90,6 +93,7 @@ export const orders = pgTable(
       table.createdAt,
       table.dueAt,
       table.status,
+      table.searchMarks,
     ),
     ...VALUE_FILTERS.map((name) =>
       index(`orders_by_${name.toLowerCase()}`).on(
