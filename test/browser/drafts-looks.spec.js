@@ -1,6 +1,6 @@
 import { act, orderIn } from '../support/index.js';
 import { banner, comeBackAndSubmit, completeInBasement, goToBasement } from './support/drafts.js';
-import { button, openTab, shown, testLooks } from './support/index.js';
+import { button, openTab, shown, signIn, testLooks } from './support/index.js';
 import { fillInOrder, saveOrder, shownPart } from './support/orders.js';
 
 const REFUSED = '地下二层B区集水坑水位过高，排水泵没有自动启动，积水已漫到车位';
@@ -37,3 +37,12 @@ testLooks(
     await inspect('drafts-sign-out', page.getByRole('dialog'));
   },
 );
+
+testLooks('signing out with a half-filled form', async ({ page, people, t, inspect }) => {
+  await signIn(page, people.field, '/orders/new');
+  await fillInOrder(page, t);
+  await button(page, t('common.back')).click();
+  await openTab(page, 'More');
+  await page.getByTestId('sign-out').click();
+  await inspect('form-sign-out', page.getByRole('dialog'));
+});

@@ -6,9 +6,12 @@ import { useI18n } from '../../i18n';
 import { useChosenPropertyId } from '../../stores/propertyStore';
 import { useUser } from '../../stores/sessionStore';
 import PropertyLine from '../properties/PropertyLine';
-import { Card, Column, FactLine, Row, Text } from '../ui';
+import { CappedText, Card, Column, FactLine, Row, Text } from '../ui';
 import ContractStatus from './ContractStatus';
 import { periodOf } from './periodOf';
+
+/** Any larger, and an amount in the millions would break in two on a small phone. */
+const LARGEST_AMOUNT = 26;
 
 /** A contract in a list. A tap opens it. */
 function ContractRow({ contract }) {
@@ -36,7 +39,9 @@ function ContractRow({ contract }) {
         )}
       </Column>
       <Row wrap spread>
-        <Text variant="lead">{formatYuan(contract.amountCents)}</Text>
+        <CappedText variant="lead" largest={LARGEST_AMOUNT}>
+          {formatYuan(contract.amountCents)}
+        </CappedText>
         <ContractStatus contract={contract} />
       </Row>
     </Card>
