@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HIDDEN_SCREENS } from './hiddenScreens';
@@ -14,11 +13,10 @@ export default function screenLayout({ navigation, children }) {
   );
 }
 
-/** Keeps a covered screen out of the keyboard's reach, once the one that covers it has been drawn. */
+/** Keeps a covered screen out of the keyboard's reach. */
 function Scene({ children }) {
-  const covered = !useIsFocused();
-  const hidden = useDeferredValue(covered) && covered;
-  return <View style={[styles.scene, hidden && HIDDEN_SCREENS.style]}>{children}</View>;
+  const isOpen = useIsFocused();
+  return <View style={[styles.scene, !isOpen && HIDDEN_SCREENS.style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({ scene: { flex: 1 } });
