@@ -140,19 +140,22 @@ test('a new order waits while a finger is on the list, and then takes its place'
   const [order] = await pendingOrders(office, 1);
   await signIn(page, people.dispatcher, '/orders');
   await expect(page.getByTestId('refreshed-line')).toBeVisible();
+  // A button that mounts within DOUBLE_TAP_MS of the sign-in tap starts disabled, and neither
+  // hover() nor mouse.down() waits for it to be enabled.
+  await expect(dispatchButton(page, order)).toBeEnabled();
   await dispatchButton(page, order).hover();
-  const place = await rowOf(page, order).boundingBox();
+  const initialBox = await rowOf(page, order).boundingBox();
 
   await page.mouse.down();
   const urgent = await orderIn(office, 'pending', { priority: 'urgent' });
   await expect(page).toHaveTitle(/^\(2\)/);
-  expect(await rowOf(page, order).boundingBox()).toEqual(place);
+  expect(await rowOf(page, order).boundingBox()).toEqual(initialBox);
   await page.mouse.up();
   await expect(page.getByTestId('staff-panel')).toContainText(order.number);
 
   await button(page, t('common.close')).click();
   await expectRows(page, [urgent, order]);
-  expect((await rowOf(page, urgent).boundingBox()).y).toBe(place.y);
+  expect((await rowOf(page, urgent).boundingBox()).y).toBe(initialBox.y);
 });
 
 test('a row that is being read stays put when orders arrive above it', async ({
