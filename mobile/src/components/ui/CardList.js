@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
 import Column from './Column';
+import { LIST_SCROLL_VIEW_PROPS } from './listScrollViewProps';
 import useBusyPress from './useBusyPress';
 
 const idOf = (item) => item.id;
@@ -31,6 +32,7 @@ export default function CardList({ renderItem, header, empty, footer, onRefresh,
       refreshing={refreshing}
       onRefresh={onRefresh && refresh}
       keyboardShouldPersistTaps="handled"
+      overrideProps={LIST_SCROLL_VIEW_PROPS}
       {...props}
     />
   );
