@@ -25,19 +25,21 @@ function readStepResult(line) {
     failures.push({ title: `exit code ${exitCode}`, messages: [] });
   }
   const passedCount = succeeded && reports.length === 0 ? 1 : sumPassedCounts(reports);
-  return { name, passedCount, failures };
+  const retriedTests = reports.flatMap((report) => report.retriedTests);
+  return { name, passedCount, failures, retriedTests };
 }
 
-function printFailure(stepName, { title, messages }) {
+function printFailure(label, { title, messages }) {
   const message = stripVTControlCharacters(messages.join('\n')).slice(0, MAX_MESSAGE_LENGTH);
-  console.log(`\nFAILED ${stepName}: ${title}\n${message}`);
+  console.log(`\n${label}: ${title}\n${message}`);
 }
 
 const steps = readFileSync('reports/steps.txt', 'utf8').trim().split('\n').map(readStepResult);
 
 const countsByStep = {};
-for (const { name, passedCount, failures } of steps) {
-  for (const failure of failures) printFailure(name, failure);
+for (const { name, passedCount, failures, retriedTests } of steps) {
+  for (const test of retriedTests) printFailure(`PASSED ON RETRY ${name}`, test);
+  for (const failure of failures) printFailure(`FAILED ${name}`, failure);
   countsByStep[name] = { passed: passedCount, failed: failures.length };
 }
 const failedCount = steps.flatMap((step) => step.failures).length;

@@ -4,22 +4,27 @@ import path from 'node:path';
 
 const listSpecs = ({ specs = [], suites = [] }) => [...specs, ...suites.flatMap(listSpecs)];
 
-function parsePlaywrightReport(report) {
-  const failedTests = listSpecs(report).flatMap((spec) =>
+/** Lists the tests whose outcome is `status`, each with the errors of its first attempt. */
+function listPlaywrightTests(report, status) {
+  return listSpecs(report).flatMap((spec) =>
     spec.tests
-      .filter((test) => test.status === 'unexpected')
+      .filter((test) => test.status === status)
       .map((test) => ({
         title: `${spec.file}:${spec.line} › ${spec.title}`,
-        messages: test.results.at(-1).errors.map((error) => error.message),
+        messages: test.results[0].errors.map((error) => error.message),
       })),
   );
+}
+
+function parsePlaywrightReport(report) {
   const runnerErrors = report.errors.map((error) => ({
     title: 'error outside a test',
     messages: [error.message],
   }));
   return {
     passedCount: report.stats.expected + report.stats.flaky,
-    failures: [...failedTests, ...runnerErrors],
+    failures: [...listPlaywrightTests(report, 'unexpected'), ...runnerErrors],
+    retriedTests: listPlaywrightTests(report, 'flaky'),
   };
 }
 
@@ -40,9 +45,13 @@ function listJestFailures(testFile) {
 const parseJestReport = (report) => ({
   passedCount: report.numPassedTests,
   failures: report.testResults.flatMap(listJestFailures),
+  retriedTests: [],
 });
 
-/** Returns `{ passedCount, failures: [{ title, messages }] }`, or null if `filePath` is missing. */
+/**
+ * Returns `{ passedCount, failures, retriedTests }`, or null if `filePath` does not exist.
+ * Both arrays hold `{ title, messages }`. `retriedTests` failed once and then passed.
+ */
 export function readTestReport(filePath) {
   if (!existsSync(filePath)) return null;
   const report = JSON.parse(readFileSync(filePath, 'utf8'));

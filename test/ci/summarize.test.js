@@ -28,6 +28,21 @@ function runSummary(stepLines, reports = {}) {
 
 const createJestReport = (numPassedTests, testResults = []) => ({ numPassedTests, testResults });
 
+/** Creates a report with one test in a nested suite, whose first attempt timed out. */
+function createPlaywrightReport(status) {
+  const spec = {
+    file: 'pool.spec.js',
+    line: 12,
+    title: 'filters the pool',
+    tests: [{ status, results: [{ errors: [{ message: 'Timeout' }] }] }],
+  };
+  return {
+    stats: { expected: 0, flaky: 0, [status]: 1 },
+    errors: [],
+    suites: [{ specs: [], suites: [{ specs: [spec] }] }],
+  };
+}
+
 test('sums the passed tests, and counts a step with no report as one', () => {
   const summary = runSummary(['node+phone 0', 'lint 0'], {
     node: createJestReport(3),
@@ -62,18 +77,12 @@ test('prints the error of a test file that failed to load', () => {
   expect(stdout).toContain('FAILED node: orders.test.js\nCannot find module');
 });
 
-test('prints the title and error of a failed Playwright test in a nested suite', () => {
-  const spec = {
-    file: 'pool.spec.js',
-    line: 12,
-    title: 'filters the pool',
-    tests: [{ status: 'unexpected', results: [{ errors: [{ message: 'Timeout' }] }] }],
-  };
-  const report = {
-    stats: { expected: 4, flaky: 0 },
-    errors: [],
-    suites: [{ specs: [], suites: [{ specs: [spec] }] }],
-  };
-  const { stdout } = runSummary(['browser 1'], { browser: report });
+test('prints the title and error of a failed Playwright test', () => {
+  const { stdout } = runSummary(['browser 1'], { browser: createPlaywrightReport('unexpected') });
   expect(stdout).toContain('FAILED browser: pool.spec.js:12 › filters the pool\nTimeout');
+});
+
+test('prints the first error of a Playwright test that passed on retry', () => {
+  const { stdout } = runSummary(['browser 0'], { browser: createPlaywrightReport('flaky') });
+  expect(stdout).toContain('PASSED ON RETRY browser: pool.spec.js:12 › filters the pool\nTimeout');
 });

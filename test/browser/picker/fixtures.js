@@ -17,6 +17,12 @@ export const testWith = (properties) =>
       use(await holderOf(properties, { installation, locale })),
   });
 
+/**
+ * For tests that scroll the whole list. Under CPU load, Chromium 156 stalls in about 1 of 300 such
+ * runs: its raster tasks never start, and the page blocks in LayerTreeHost::WaitForCommitCompletion.
+ */
+export const SCROLL_TEST_OPTIONS = { retries: 1 };
+
 export const rowOf = (page, code) =>
   page.getByTestId('property-row').filter({ hasText: `${code} ·` });
 

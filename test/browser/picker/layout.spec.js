@@ -1,6 +1,6 @@
 import { HARD_PROPERTIES, propertiesFromSetting } from '../../properties/names.js';
 import { expect, setTextSize, signIn } from '../support/index.js';
-import { choose, openPicker, rowOf, testWith } from './fixtures.js';
+import { choose, openPicker, rowOf, SCROLL_TEST_OPTIONS, testWith } from './fixtures.js';
 import { surveyList } from './surveyList.js';
 
 const PROPERTIES = propertiesFromSetting() ?? HARD_PROPERTIES;
@@ -12,6 +12,8 @@ const SCREENS = [
 ];
 
 const test = testWith(PROPERTIES);
+test.describe.configure(SCROLL_TEST_OPTIONS);
+
 const byCode = (rows) => Object.fromEntries(rows.map(({ code, name }) => [code, name]));
 
 for (const locale of ['zh-CN', 'en-GB']) {

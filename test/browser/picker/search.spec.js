@@ -7,7 +7,7 @@ import {
   signIn,
   submitSignIn,
 } from '../support/index.js';
-import { choose, openPicker, rowOf, search, testWith } from './fixtures.js';
+import { choose, openPicker, rowOf, SCROLL_TEST_OPTIONS, search, testWith } from './fixtures.js';
 import { surveyList } from './surveyList.js';
 
 const test = testWith(HARD_PROPERTIES);
@@ -60,17 +60,18 @@ test('a search narrows the list and marks what matched, and no match says so', a
   await expect(page.getByTestId('property-all')).toBeChecked();
 });
 
-test('a search after scrolling starts at the top, with the best match read first', async ({
-  page,
-  holder,
-}) => {
-  await page.setViewportSize({ width: 320, height: 400 });
-  await signIn(page, holder);
-  await openPicker(page);
-  await surveyList(page);
-  await search(page, 'l');
-  await expect(names(page).first()).toHaveText(HARD_NAMES.UMLAUT);
-  await expect(names(page).first()).toBeInViewport();
+test.describe('after scrolling', () => {
+  test.describe.configure(SCROLL_TEST_OPTIONS);
+
+  test('a search starts at the top, with the best match read first', async ({ page, holder }) => {
+    await page.setViewportSize({ width: 320, height: 400 });
+    await signIn(page, holder);
+    await openPicker(page);
+    await surveyList(page);
+    await search(page, 'l');
+    await expect(names(page).first()).toHaveText(HARD_NAMES.UMLAUT);
+    await expect(names(page).first()).toBeInViewport();
+  });
 });
 
 test("an input method's unfinished text leaves the list as it is", async ({ page, holder, t }) => {
