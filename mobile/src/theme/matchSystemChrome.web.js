@@ -2,6 +2,7 @@
 export default function matchSystemChrome(_appearance, { scheme, colors }) {
   const { style } = document.documentElement;
   style.colorScheme = scheme;
+  style.scrollbarColor = `${colors.outline} transparent`;
   style.setProperty('--page', colors.page);
   style.setProperty('--accent', colors.accent);
   document.querySelector('meta[name="theme-color"]').content = colors.page;
