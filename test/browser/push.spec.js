@@ -1,4 +1,4 @@
-import { listenAs, orderIn, raiseOrder } from '../support/index.js';
+import { enterContract, listenAs, orderIn, raiseOrder } from '../support/index.js';
 import { LAUNCH_OPTIONS } from './support/chromium.js';
 import {
   button,
@@ -88,6 +88,35 @@ test('the toast about a contract opens it, and lists that were open are read aga
   await expect(page).toHaveURL(`/contracts/${id}`);
   await page.goBack();
   await expect(shown(page, '电梯维保合同', { exact: true })).toBeVisible();
+});
+
+test('a list is fetched again when a message arrives during its first request', async ({
+  page,
+  office,
+  people,
+}) => {
+  let releaseResponses;
+  const responsesReleased = new Promise((resolve) => (releaseResponses = resolve));
+  let heldResponseCount = 0;
+  const isListRequest = (url) =>
+    url.pathname === '/api/contracts' && url.searchParams.has('propertyId');
+  await page.route(isListRequest, async (route) => {
+    const response = await route.fetch();
+    heldResponseCount += 1;
+    await responsesReleased;
+    await route.fulfill({ response });
+  });
+  await signInListening(page, people.manager, '/contracts');
+  await expect.poll(() => heldResponseCount).toBeGreaterThan(0);
+
+  const contract = await enterContract(office.admin, people.manager);
+  await expect(toastOn(page)).toBeVisible();
+  releaseResponses();
+
+  await expect(page.getByTestId('contract-row').filter({ visible: true })).toContainText(
+    contract.title,
+  );
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('what was missed while the app was closed is one toast, and is read by opening the list', async ({

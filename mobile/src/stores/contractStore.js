@@ -5,7 +5,7 @@ import { getI18n } from '../i18n';
 import { fetchAwaitedContracts, fetchContract, postDecision } from '../lib/contractsClient';
 import { useOnline } from './connectionStore';
 import { announce } from './noticeStore';
-import { ask, queryClient, requestKey, useRequest } from './requests';
+import { ask, invalidateRequests, queryClient, requestKey, useRequest } from './requests';
 import { useUser } from './sessionStore';
 import { useWork } from './workStore';
 
@@ -42,7 +42,7 @@ export async function decideContract(id, input) {
     // The form is about to give way to the decision that stands, so it cannot say this itself.
     announce({ tone: 'warning', title: failure.message });
   } finally {
-    queryClient.invalidateQueries();
+    invalidateRequests();
   }
 }
 
@@ -50,5 +50,5 @@ export async function decideContract(id, input) {
 export const keepContractsFresh = () =>
   useWork.subscribe((work, before) => {
     if (work.refreshedAt === before.refreshedAt) return;
-    queryClient.invalidateQueries({ queryKey: requestKey(fetchAwaitedContracts) });
+    invalidateRequests({ queryKey: requestKey(fetchAwaitedContracts) });
   });

@@ -1,7 +1,7 @@
 import { ORDER_ACTIONS, Refusal } from '@lanetend/rules';
 
 import { rememberPlace } from './placeStore';
-import { queryClient } from './requests';
+import { invalidateRequests } from './requests';
 import { currentWorkspace } from './sessionStore';
 import { sendAtOnce } from './submitStore';
 
@@ -32,7 +32,7 @@ export async function takeAction(order, values) {
   const { orders } = currentWorkspace();
   if (ORDER_ACTIONS[values.action].onlineOnly) {
     await orders.actOnline(order, values);
-    queryClient.invalidateQueries();
+    invalidateRequests();
   } else {
     sendAtOnce([await orders.act(order, values)]);
   }

@@ -11,7 +11,7 @@ import { onChanceOfContact, onReconnection } from './connectionStore';
 import { isReadingMessages } from './messageStore';
 import { announce } from './noticeStore';
 import { hearChange, refreshWork } from './refreshStore';
-import { queryClient } from './requests';
+import { invalidateRequests } from './requests';
 import { useSession } from './sessionStore';
 
 /** Messages that follow each other this closely share a toast. */
@@ -28,7 +28,7 @@ function onChance(retry) {
   return () => stoppers.forEach((stop) => stop());
 }
 
-const readScreensAgain = coalesce(() => queryClient.invalidateQueries());
+const refetchAllRequests = coalesce(() => invalidateRequests());
 
 function noticeOf(burst) {
   const latest = burst.at(-1);
@@ -48,7 +48,7 @@ function toastMessages(push) {
   let lastAt = -Infinity;
   let toastSoon;
   const stopHearing = push.onMessage((message) => {
-    readScreensAgain();
+    refetchAllRequests();
     if (message.read || isReadingMessages()) return;
     if (performance.now() - lastAt > BURST_GAP) burst = [];
     lastAt = performance.now();

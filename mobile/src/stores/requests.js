@@ -16,6 +16,21 @@ export function requestKey(clientFunction, args) {
   return args ? [keys.get(clientFunction), args] : [keys.get(clientFunction)];
 }
 
+/**
+ * Refetches the queries that match `filters` (TanStack Query's), or all of them by default.
+ * `invalidateQueries` reuses a first fetch that is in flight, although its response may predate the
+ * change. Those queries are invalidated again once that fetch has settled.
+ */
+export async function invalidateRequests(filters) {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Calls a client function as the signed-in user. */
 export const ask = (clientFunction, args) =>
   clientFunction({ caller: currentWorkspace().caller, ...args });
@@ -23,7 +38,7 @@ export const ask = (clientFunction, args) =>
 /** The same for a write, after which whatever is on screen is read again. */
 export async function send(clientFunction, args) {
   const reply = await ask(clientFunction, args);
-  queryClient.invalidateQueries();
+  invalidateRequests();
   return reply;
 }
 

@@ -5,7 +5,7 @@ import { isOnline, onReconnection } from './connectionStore';
 import { announce } from './noticeStore';
 import { refreshWork } from './refreshStore';
 import { rememberedStore } from './rememberedStore';
-import { queryClient } from './requests';
+import { invalidateRequests } from './requests';
 import { currentWorkspace } from './sessionStore';
 import { runNotice, savedNotice, sentAtOnceNotice } from './submitNotices';
 
@@ -36,7 +36,7 @@ async function run(workspace, chainId) {
     const onProgress = (share) => show({ percent: Math.round(share * 100) });
     const result = await workspace.submit({ chainIds, onProgress });
     if (workspace === currentWorkspace() && result.outcomes.size > 0) announce(runNotice(result));
-    queryClient.invalidateQueries();
+    invalidateRequests();
     refreshWork();
     return result;
   } finally {
@@ -79,7 +79,7 @@ export async function sendAtOnce(items) {
   const result = await workspace.submit({ chainIds: new Set(items.map((item) => item.chainId)) });
   clearTimeout(slow);
   conclude(sentAtOnceNotice(result, workspace.outbox));
-  queryClient.invalidateQueries();
+  invalidateRequests();
 }
 
 /** A session service: notes each reconnection, and submits then if the user has asked for that. */
@@ -89,7 +89,7 @@ export function watchReconnection() {
   if (isOnline()) submitIfAsked();
   return onReconnection(() => {
     useSubmission.setState({ reconnected: true });
-    queryClient.invalidateQueries();
+    invalidateRequests();
     submitIfAsked();
   });
 }
