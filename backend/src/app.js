@@ -5,6 +5,7 @@ import { AppModule } from './app.module.js';
 import { SignInGuard } from './modules/accounts/controllers/sign-in.guard.js';
 import { NOTIFY_PATH } from './modules/payments/bank/bank-gateway.js';
 import { readNotificationBody } from './modules/payments/controllers/notification-body.js';
+import { HttpAdapter } from './shared/http/http-adapter.js';
 import { InputPipe } from './shared/http/input.pipe.js';
 import {
   compressReplies,
@@ -23,6 +24,7 @@ import { logRequests } from './shared/logger.js';
 export async function createApp({ settings, database, logger, overrides }) {
   const app = await NestFactory.create(
     AppModule.register({ settings, database, logger, overrides }),
+    new HttpAdapter(),
     {
       abortOnError: false,
       bodyParser: false,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
-import { PROPERTY_CHANGED } from '#backend/modules/orders/services/orders.listeners.js';
+import { PROPERTY_CHANGED } from '#backend/modules/orders/repositories/orders.repository.js';
 import { Notices } from '#backend/shared/db/notices.js';
 
 import { act, orderIn, outcomeOf, raiseOrder } from '../support/index.js';

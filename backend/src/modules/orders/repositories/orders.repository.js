@@ -2,6 +2,7 @@ import { HELD_STATUSES, orderSearchText } from '@lanetend/rules';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { publishing } from '../../../shared/db/notices.js';
 import { firstRow, GIVEN_SCOPE, Repository } from '../../../shared/db/repository.js';
 import { placeholdersFor } from '../../../shared/db/sql.js';
 import { properties } from '../../accounts/schemas/accounts.schema.js';
@@ -9,6 +10,10 @@ import { orderEvents, orders, statusIn } from '../schemas/orders.schema.js';
 import { searchMarksOf } from '../schemas/search-marks.js';
 import { WHOLE_ORDER } from './order-columns.js';
 
+/** The topic of the notice `{ propertyId, revision }`, which every write of an order publishes. */
+export const PROPERTY_CHANGED = 'changed';
+
+const CHANGE_NOTICE = sql`json_build_object('propertyId', property_id, 'revision', revision)`;
 const GIVEN_ORDER = placeholdersFor(getTableColumns(orders));
 const GIVEN_EVENT = placeholdersFor(getTableColumns(orderEvents), 'event.');
 const hasGivenId = eq(orders.id, sql.placeholder('id'));
@@ -31,9 +36,9 @@ export class OrdersRepository extends Repository {
     .for('no key update', { of: properties })
     .prepare('orders_lock_property');
 
-  #add = this.#withEvent(this.insert(orders).values(GIVEN_ORDER)).prepare('orders_add');
+  #add = this.#withEventAndNotice(this.insert(orders).values(GIVEN_ORDER)).prepare('orders_add');
 
-  #save = this.#withEvent(this.update(orders).set(GIVEN_ORDER).where(hasGivenId)).prepare(
+  #save = this.#withEventAndNotice(this.update(orders).set(GIVEN_ORDER).where(hasGivenId)).prepare(
     'orders_save',
   );
 
@@ -61,8 +66,10 @@ export class OrdersRepository extends Repository {
     await this.#save.execute(valuesOf(order));
   }
 
-  #withEvent(orderWrite) {
-    const written = this.unscoped.$with('written').as(orderWrite);
+  /** One statement, because each round trip lengthens the time that the property's lock is held. */
+  #withEventAndNotice(orderWrite) {
+    const notice = publishing(PROPERTY_CHANGED, CHANGE_NOTICE);
+    const written = this.unscoped.$with('written').as(orderWrite.returning({ notice }));
     return this.unscoped.with(written).insert(orderEvents).values(GIVEN_EVENT);
   }
 }

@@ -2,29 +2,20 @@ import { applyAction, isOpen, openOrder } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { found, scopeOf } from '../../../shared/access.js';
-import { Notices } from '../../../shared/db/notices.js';
 import { WriteReceipts } from '../../../shared/receipts/write-receipts.js';
 import { Clock } from '../../../shared/time/clock.js';
 import { PropertiesService } from '../../accounts/services/properties.service.js';
 import { OrdersRepository } from '../repositories/orders.repository.js';
-import { OrderEventRecorded, PROPERTY_CHANGED } from './orders.listeners.js';
+import { OrderEventRecorded } from './orders.listeners.js';
 
 const distinctById = (records) => [...new Map(records.map((each) => [each.id, each])).values()];
 
 /** The one way in which an order is written. Call it inside a transaction, having decided that it may be. */
 @Injectable()
-@Dependencies(
-  Clock,
-  Notices,
-  WriteReceipts,
-  PropertiesService,
-  OrdersRepository,
-  OrderEventRecorded,
-)
+@Dependencies(Clock, WriteReceipts, PropertiesService, OrdersRepository, OrderEventRecorded)
 export class OrderTimelineService {
-  constructor(clock, notices, receipts, properties, orders, eventRecorded) {
+  constructor(clock, receipts, properties, orders, eventRecorded) {
     this.clock = clock;
-    this.notices = notices;
     this.receipts = receipts;
     this.properties = properties;
     this.orders = orders;
@@ -69,9 +60,7 @@ export class OrderTimelineService {
   }
 
   async #announce({ order, before, actor }) {
-    const { propertyId, revision, events } = order;
-    await this.notices.publish(PROPERTY_CHANGED, { propertyId, revision });
-    await this.eventRecorded.announce({ order, before, event: events.at(-1), actor });
+    await this.eventRecorded.announce({ order, before, event: order.events.at(-1), actor });
     return order;
   }
 }

@@ -5,6 +5,3 @@ import { Listeners } from '../../../shared/listeners.js';
  * and `actor` for the server's own events. The order's property is locked.
  */
 export class OrderEventRecorded extends Listeners {}
-
-/** The topic of the notice `{ propertyId, revision }`, which follows every event. */
-export const PROPERTY_CHANGED = 'changed';

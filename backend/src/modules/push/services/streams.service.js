@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Notices } from '../../../shared/db/notices.js';
 import { SignInsService } from '../../accounts/services/sign-ins.service.js';
-import { PROPERTY_CHANGED } from '../../orders/services/orders.listeners.js';
+import { PROPERTY_CHANGED } from '../../orders/repositories/orders.repository.js';
 import { MESSAGE_ADDED } from '../repositories/messages.repository.js';
 import { DevicesService, HANG_UP } from './devices.service.js';
 import { eventText, HEARTBEAT } from './event-stream.js';
