@@ -40,6 +40,9 @@
       textarea {
         field-sizing: content;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;

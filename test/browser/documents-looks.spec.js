@@ -74,6 +74,11 @@ testLooks('the contract screens', async ({ page, context, office, t, inspect }) 
   await inspect('contract-offline', shown(page, t('contracts.offline')));
   await context.setOffline(false);
 
+  await button(page, t('contracts.approve.label')).click();
+  await button(page, t('contracts.approve.confirm')).click();
+  await expect(page.getByTestId('contract-status')).toHaveText(t('contracts.status.approved'));
+  await inspect('contract-approved');
+
   await button(page, t('common.back')).click();
   await button(page, t('contracts.enter')).click();
   await button(page, t('contracts.submit')).click();

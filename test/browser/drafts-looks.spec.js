@@ -27,7 +27,11 @@ testLooks(
     await comeBackAndSubmit(page, t);
     await inspect('drafts-outcome', page.getByTestId('toast'));
     await page.goto('/drafts');
-    await inspect('drafts-failed', button(page, t('drafts.correct')));
+    await page.getByTestId('draft-card').getByRole('alert').scrollIntoViewIfNeeded();
+    await inspect('drafts-failed');
+    await button(page, t('drafts.discard')).click();
+    await inspect('drafts-discard', page.getByRole('dialog'));
+    await button(page, t('common.cancel')).click();
     await button(page, t('drafts.conflict.applyAgain')).scrollIntoViewIfNeeded();
     await inspect('drafts-conflict');
 

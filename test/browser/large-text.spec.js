@@ -20,3 +20,12 @@ test('a field of several lines grows to show all its text', async ({ page, peopl
   await field.fill('Water is dripping from the ceiling by the lifts. '.repeat(4));
   expect(await field.evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
 });
+
+for (const field of ['type', 'priority']) {
+  test(`the ${field} options all have the same width`, async ({ page, people, t }) => {
+    await signIn(page, people.field, '/orders/new');
+    const group = page.getByRole('radiogroup', { name: t(`vocabulary.orderField.${field}`) });
+    const countWidths = (radios) => new Set(radios.map((radio) => radio.offsetWidth)).size;
+    await expect.poll(() => group.getByRole('radio').evaluateAll(countWidths)).toBe(1);
+  });
+}

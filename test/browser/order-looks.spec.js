@@ -85,12 +85,15 @@ testLooks(
     await takePhoto(page, t);
     await firstPhrase(page).click();
     await inspect('order-complete');
+    await button(page, t('photos.take')).click();
+    await expect(button(page, t('photos.shutter'))).toBeEnabled();
+    await inspect('camera');
   },
 );
 
 testLooks(
   'an order with every field as long as it can be',
-  async ({ page, office, people, inspect }) => {
+  async ({ page, office, people, t, inspect }) => {
     const started = await orderIn(office, 'in_progress', {
       description: LONG_TEXT,
       photoIds: await ninePhotos(office),
@@ -108,6 +111,9 @@ testLooks(
     await inspect('order-fullest');
     await bringToTop(page.getByTestId('order-work'));
     await inspect('order-photos');
+    await shownPart(page, 'photo').first().click();
+    await inspect('photo-viewer', page.getByTestId('photo-viewer'));
+    await button(page, t('common.close')).click();
     await bringToTop(timeline(page).first());
     await inspect('order-timeline');
     await chooseStep(page, 'reprice');

@@ -69,6 +69,19 @@ test('a manager reads last month’s figures in one tap, and exports its orders'
   expect([headings[0], rows.length]).toEqual(['工单号', 4]);
 });
 
+test('a date field without focus shows its date in the app’s language', async ({
+  page,
+  people,
+  t,
+}) => {
+  await signIn(page, people.quality, '/report');
+  const field = page.getByLabel(t('report.from'), { exact: true });
+  await field.fill('2020-01-09');
+  await field.blur();
+  await expect(shown(page, '2020年1月9日')).toBeVisible();
+  await expect(field).toHaveCSS('opacity', '0');
+});
+
 testLooks('the order report', async ({ page, context, server, office, people, t, inspect }) => {
   const choosePeriod = (name) => radio(page, t(`report.period.${name}`)).click();
   await workLastMonth({ server, office, people });

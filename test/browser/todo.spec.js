@@ -166,6 +166,7 @@ test('work done with no connection stays on To-do, marked, until Submit all', as
   await completeOnScreen(page, t);
   await button(page, t('common.back')).click();
   await expect(rowOf(page, order)).toContainText('已完工，未提交');
+  await expect(rowOf(page, order).getByTestId('sync-pill')).toHaveCount(0);
 
   await context.setOffline(false);
   await button(page, t('drafts.submitAll')).click();

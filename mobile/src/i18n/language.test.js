@@ -24,9 +24,9 @@ test('one value is never filled into another', () => {
 });
 
 test.each([
-  [NOW, '1月7日 14:05', '7 Jan 14:05'],
-  ['2026-12-31T16:30:00.000Z', '1月1日 00:30', '1 Jan 00:30'],
-  ['2026-12-31T15:59:59.999Z', '2026年12月31日 23:59', '31 Dec 2026 23:59'],
+  [NOW, '1月7日 14:05', '7\u00a0Jan 14:05'],
+  ['2026-12-31T16:30:00.000Z', '1月1日 00:30', '1\u00a0Jan 00:30'],
+  ['2026-12-31T15:59:59.999Z', '2026年12月31日 23:59', '31\u00a0Dec 2026 23:59'],
 ])('%s is shown on the site’s clock', (instant, chinese, english) => {
   expect(language('zh').formatInstant(instant)).toBe(chinese);
   expect(language('en').formatInstant(instant)).toBe(english);

@@ -10,6 +10,9 @@ export const hasUnsentAction = (order, action) =>
   order.syncState !== 'synced' &&
   Boolean(order.events?.some((event) => event.syncState && event.action === action));
 
+export const hasUnsentCompletion = (order) =>
+  order.status === 'completed' && hasUnsentAction(order, 'complete');
+
 /** `overdue`, `soon` or `ahead`; null once no work is left. */
 export function deadlineState(order, now) {
   if (!isUnfinished(order)) return null;

@@ -37,6 +37,11 @@ testLooks('properties and accounts', async ({ page, office, t, inspect }) => {
   await searchBox(page).fill(account);
   await rowWith(page, 'account-row', account).click();
   await inspect('admin-account', shownPart(page, 'account-properties'));
+  await inspectPanel(
+    { page, t, inspect },
+    'admin-account-properties',
+    page.getByTestId('account-properties'),
+  );
   for (const deed of ['reset', 'deactivate']) {
     await inspectPanel(
       { page, t, inspect },
@@ -45,6 +50,8 @@ testLooks('properties and accounts', async ({ page, office, t, inspect }) => {
     );
   }
   await inspect('admin-account-end');
+  await page.getByRole('checkbox', { name: t('vocabulary.role.manager') }).click();
+  await inspectPanel({ page, t, inspect }, 'form-discard', button(page, t('common.back')));
 });
 
 testLooks('inspection routes', async ({ page, office: { admin, addProperty }, t, inspect }) => {

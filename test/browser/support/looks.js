@@ -1,8 +1,7 @@
-import { expect } from '@playwright/test';
-
 import { expectAccessible } from './accessibility.js';
 import { test } from './fixtures.js';
 import { saveScreenshot, setTextSize } from './pages.js';
+import { expectTextToFit } from './textLayout.js';
 
 const LOCALES = { zh: 'zh-CN', en: 'en-GB' };
 const SCREENS = {
@@ -17,22 +16,8 @@ const EVERY_LOOK = Object.keys(SCREENS).flatMap((screen) =>
 );
 
 /** `LOOKS` is `all`, or names joined by commas. */
-const wanted = process.env.LOOKS ?? 'zh-light-390,en-dark-large';
-const LOOKS = wanted === 'all' ? EVERY_LOOK : wanted.split(',');
-
-/** The texts that run off the screen's edge, other than in a row that scrolls sideways. */
-const textsCutOff = (page) =>
-  page
-    .locator('[dir=auto]')
-    .filter({ visible: true })
-    .evaluateAll((texts) => {
-      const scrolls = (part) =>
-        part &&
-        (/auto|scroll/.test(getComputedStyle(part).overflowX) || scrolls(part.parentElement));
-      return texts
-        .filter((text) => text.getBoundingClientRect().right > innerWidth && !scrolls(text))
-        .map((text) => text.textContent);
-    });
+const requestedLooks = process.env.LOOKS ?? 'zh-light-390,en-dark-large';
+const LOOKS = requestedLooks === 'all' ? EVERY_LOOK : requestedLooks.split(',');
 
 const testInLook = test.extend({
   look: [null, { option: true }],
@@ -45,7 +30,7 @@ const testInLook = test.extend({
       await loaded?.first().waitFor();
       await expectAccessible(page);
       await saveScreenshot(page, `${scene}/${look}`);
-      await expect.poll(() => textsCutOff(page)).toEqual([]);
+      await expectTextToFit(page);
     });
   },
 });

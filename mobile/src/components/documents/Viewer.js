@@ -2,7 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { space, useStyles } from '../../theme';
-import { Button, EmptyState, FailedState, IconButton, Row, ScrollArea, Spinner, Text } from '../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FailedState,
+  IconButton,
+  Row,
+  ScrollArea,
+  Spinner,
+  Text,
+} from '../ui';
 import useViewer from './useViewer';
 import ViewerFrame from './ViewerFrame';
 
@@ -20,7 +30,9 @@ export default function Viewer({ id, title, onRetry }) {
   if (failure) {
     return (
       <ScrollArea>
-        <ViewerFailure failure={failure} onRetry={onRetry} />
+        <Column padded>
+          <ViewerFailure failure={failure} onRetry={onRetry} />
+        </Column>
       </ScrollArea>
     );
   }
@@ -41,7 +53,7 @@ export default function Viewer({ id, title, onRetry }) {
           </View>
         )}
       </View>
-      <Row wrap style={styles.bar}>
+      <Row style={styles.bar}>
         <Text color="textQuiet" style={styles.position}>
           {page ? t('documents.position', { page, pageCount }) : ''}
         </Text>
@@ -92,5 +104,5 @@ const themedStyles = ({ colors }) =>
       borderTopWidth: 1,
       borderColor: colors.rule,
     },
-    position: { flexGrow: 1 },
+    position: { flex: 1 },
   });

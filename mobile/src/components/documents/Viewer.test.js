@@ -82,7 +82,7 @@ test('progress shows until the file does, and then it can be enlarged', () => {
   pageTells({ page: 2, pageCount: 9 });
   fireEvent.press(zoomIn());
   expect(screen.queryByTestId('viewer-loading')).toBeNull();
-  expect(screen.getByText('第 2 页，共 9 页')).toBeOnTheScreen();
+  expect(screen.getByText('第 2/9 页')).toBeOnTheScreen();
   expect(commandsReaching(PAGE).zoomTo).toHaveBeenCalledWith(1.5);
 });
 

@@ -4,8 +4,7 @@ import { useI18n } from '../../i18n';
 import { applyAgain, discardItems, isUnsent, mayApplyAgain } from '../../stores/draftActions';
 import { wordItem, wordUnseenEvent } from '../../stores/draftWording';
 import { useWork } from '../../stores/workStore';
-import { space } from '../../theme';
-import { Button, Notice, Row, Text } from '../ui';
+import { Button, ButtonRow, Notice, Text } from '../ui';
 
 /** Says who changed what under a draft's actions, and what became of them. Nothing if nobody did. */
 export default function ConflictNotice({ draft }) {
@@ -20,21 +19,29 @@ export default function ConflictNotice({ draft }) {
     ...(items.some(({ input }) => hasContent(input)) ? [t('drafts.conflict.kept')] : []),
   ];
 
+  const buttons = (
+    <ButtonRow>
+      {allowedAgain && (
+        <Button label={t('drafts.conflict.applyAgain')} onPress={() => applyAgain(draft)} />
+      )}
+      <Button
+        variant="outlined"
+        label={t('drafts.conflict.dismiss')}
+        onPress={() => discardItems(items)}
+      />
+    </ButtonRow>
+  );
+
   return (
-    <Notice tone="warning" title={t('drafts.conflict.title')} testID="conflict-notice">
+    <Notice
+      tone="warning"
+      title={t('drafts.conflict.title')}
+      action={buttons}
+      testID="conflict-notice"
+    >
       {lines.map((line) => (
         <Text key={line}>{line}</Text>
       ))}
-      <Row wrap style={{ marginTop: space.sm }}>
-        {allowedAgain && (
-          <Button label={t('drafts.conflict.applyAgain')} onPress={() => applyAgain(draft)} />
-        )}
-        <Button
-          variant="outlined"
-          label={t('drafts.conflict.dismiss')}
-          onPress={() => discardItems(items)}
-        />
-      </Row>
     </Notice>
   );
 }

@@ -7,6 +7,7 @@ import { awaitsSubmission } from '../../stores/draftActions';
 import { submitAll, useSubmission } from '../../stores/submitStore';
 import { useWork } from '../../stores/workStore';
 import { height, radius, space, useStyles } from '../../theme';
+import { hasLargeText } from '../hasLargeText';
 import { Button, Column, Icon, Notice, Tappable, Text } from '../ui';
 
 /** What waits on this phone, whatever property is chosen, and Submit all. Nothing when none does. */
@@ -55,7 +56,9 @@ function Waiting({ drafts, onOpen }) {
   return (
     <View testID="drafts-banner" style={styles.banner}>
       <Tappable onPress={onOpen} style={styles.summary}>
-        <Icon name={online ? 'cloud-upload-outline' : 'cloud-off-outline'} color="warning" />
+        {!hasLargeText() && (
+          <Icon name={online ? 'cloud-upload-outline' : 'cloud-off-outline'} color="warning" />
+        )}
         <View aria-live="polite" style={styles.words}>
           <Text color="warning" strong>
             {t('drafts.count', { count: drafts.length })}

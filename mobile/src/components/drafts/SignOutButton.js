@@ -6,7 +6,7 @@ import { awaitsSubmission } from '../../stores/draftActions';
 import { hasSavedForms } from '../../stores/savedForms';
 import { submitAll } from '../../stores/submitStore';
 import { useWork } from '../../stores/workStore';
-import { Button, ConfirmDialog, Panel, Text } from '../ui';
+import { Button, Column, ConfirmDialog, Panel, Text } from '../ui';
 
 /** Signs out, after a warning if that would lose work. */
 export default function SignOutButton() {
@@ -51,14 +51,16 @@ export default function SignOutButton() {
           <Text variant="entry" color="textQuiet">
             {t('drafts.signOut.message')}
           </Text>
-          <Button label={t('drafts.submitAll')} onPress={submitFirst} />
-          <Button variant="quiet" label={t('drafts.signOut.stay')} onPress={close} />
-          <Button
-            variant="link"
-            color="danger"
-            label={t('drafts.signOut.discard')}
-            onPress={() => signOut({ discardDrafts: true })}
-          />
+          <Column gap="sm">
+            <Button label={t('drafts.submitAll')} onPress={submitFirst} />
+            <Button variant="quiet" label={t('drafts.signOut.stay')} onPress={close} />
+            <Button
+              variant="link"
+              color="danger"
+              label={t('drafts.signOut.discard')}
+              onPress={() => signOut({ discardDrafts: true })}
+            />
+          </Column>
         </Panel>
       )}
     </>

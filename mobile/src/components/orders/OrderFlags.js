@@ -1,6 +1,7 @@
 import { formatYuan, isUnfinished } from '@lanetend/rules';
 
 import { useI18n } from '../../i18n';
+import { hasUnsentCompletion } from '../../utils/orderState';
 import SyncPill from '../drafts/SyncPill';
 import { Pill, Row } from '../ui';
 
@@ -10,8 +11,10 @@ export default function OrderFlags({ order, style }) {
   const urgent = order.priority === 'urgent' && isUnfinished(order);
   const onHold = Boolean(order.holdReason);
   const unpaid = order.paymentStatus === 'unpaid';
-  const synced = (order.syncState ?? 'synced') === 'synced';
-  if (synced && !urgent && !onHold && !unpaid) return null;
+  const syncState = order.syncState ?? 'synced';
+  const statusShowsSyncState = syncState === 'local' && hasUnsentCompletion(order);
+  const showsSyncPill = syncState !== 'synced' && !statusShowsSyncState;
+  if (!showsSyncPill && !urgent && !onHold && !unpaid) return null;
 
   return (
     <Row wrap gap="xs" style={style}>
@@ -23,7 +26,7 @@ export default function OrderFlags({ order, style }) {
           label={`${t('vocabulary.paymentStatus.unpaid')} ${formatYuan(order.amountCents)}`}
         />
       )}
-      {!synced && <SyncPill syncState={order.syncState} />}
+      {showsSyncPill && <SyncPill syncState={syncState} />}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { useI18n } from '../../i18n';
-import { hasUnsentAction, isDraftOrder } from '../../utils/orderState';
+import { hasUnsentCompletion, isDraftOrder } from '../../utils/orderState';
 import { Pill } from '../ui';
 
 const TONES = {
@@ -16,9 +16,8 @@ const TONES = {
 export default function OrderStatus({ order, ...pill }) {
   const { t } = useI18n();
   const status = isDraftOrder(order) && order.status === 'pending' ? 'draft' : order.status;
-  const look =
-    status === 'completed' && hasUnsentAction(order, 'complete')
-      ? { tone: 'warning', label: t('pool.row.completedUnsent') }
-      : { tone: TONES[status], label: t(`vocabulary.status.${status}`) };
+  const look = hasUnsentCompletion(order)
+    ? { tone: 'warning', label: t('pool.row.completedUnsent') }
+    : { tone: TONES[status], label: t(`vocabulary.status.${status}`) };
   return <Pill testID="order-status" {...look} {...pill} />;
 }

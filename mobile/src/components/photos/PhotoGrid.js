@@ -65,7 +65,7 @@ const themedStyles = ({ colors }) =>
     cell: { aspectRatio: 1, padding: HALF_GAP },
     compact: { width: 68 },
     roomy: { width: '33.33%', maxWidth: 130 },
-    covered: { width: '50%', maxWidth: 81 },
+    covered: { width: '50%', maxWidth: 80 },
     cover: { width: '100%', aspectRatio: 4 / 3 },
     tile: {
       flex: 1,

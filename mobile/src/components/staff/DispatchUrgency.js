@@ -1,7 +1,9 @@
 import { deadlineAfterPriority, PRIORITIES } from '@lanetend/rules';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useI18n, useNow } from '../../i18n';
+import { space } from '../../theme';
 import { Button, Column, FactLine, FieldFrame, InstantField, Row, Segments } from '../ui';
 
 const sharedValue = (values) => (new Set(values).size === 1 ? values[0] : null);
@@ -45,7 +47,7 @@ export default function DispatchUrgency({ orders, changes, onChange }) {
   const hintWhenSet =
     Date.parse(changes.dueAt) < now ? t('order.fields.deadlinePassed') : undefined;
   return (
-    <Column>
+    <Column style={styles.fields}>
       <FieldFrame label={priorityLabel}>
         <Segments
           label={priorityLabel}
@@ -64,3 +66,5 @@ export default function DispatchUrgency({ orders, changes, onChange }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ fields: { marginTop: space.sm } });

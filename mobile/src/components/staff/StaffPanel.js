@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import useDesk from '../orders/useDesk';
 import { CardList, Column, EmptyState, Panel, SearchField } from '../ui';
 import StaffRow from './StaffRow';
 
@@ -16,7 +15,7 @@ const personId = ({ person }) => person.id;
 export default function StaffPanel({ people, onChoose, children, ...props }) {
   const { t } = useI18n();
   const [query, setQuery] = useState('');
-  const panel = { testID: 'staff-panel', placement: useDesk() ? 'center' : 'bottom', ...props };
+  const panel = { testID: 'staff-panel', ...props };
 
   const renderPerson = ({ item }) => <StaffRow {...item} onPress={() => onChoose(item.person)} />;
 

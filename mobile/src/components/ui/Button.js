@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { height, radius, space, useStyles } from '../../theme';
+import { hasLargeText } from '../hasLargeText';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Tappable from './Tappable';
@@ -30,6 +31,7 @@ export default function Button({
   const styles = useStyles(themedStyles);
   const [pending, press, resting] = useBusyPress(busy ? undefined : onPress);
   const waiting = busy || pending;
+  const textVariant = size === 'large' && !hasLargeText() ? 'lead' : 'prose';
 
   return (
     <Tappable
@@ -41,7 +43,7 @@ export default function Button({
       {...props}
     >
       {waiting ? <Spinner aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
-      <Text variant={size === 'large' ? 'lead' : 'prose'} color={color} strong centered>
+      <Text variant={textVariant} color={color} strong centered={!icon}>
         {label}
       </Text>
     </Tappable>

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-
 import { useI18n } from '../../i18n';
 import Button from './Button';
+import ButtonRow from './ButtonRow';
 import Panel from './Panel';
-import Row from './Row';
 import Text from './Text';
 
 /** A question with two answers. `confirmLabel` names the deed, and `onConfirm` may be async. */
@@ -23,20 +21,10 @@ export default function ConfirmDialog({
       placement="center"
       onClose={onClose}
       footer={
-        <Row wrap>
-          <Button
-            variant="quiet"
-            label={dismissLabel ?? t('common.cancel')}
-            onPress={onClose}
-            style={styles.answer}
-          />
-          <Button
-            variant={danger ? 'danger' : 'filled'}
-            label={confirmLabel}
-            onPress={onConfirm}
-            style={styles.answer}
-          />
-        </Row>
+        <ButtonRow>
+          <Button variant="quiet" label={dismissLabel ?? t('common.cancel')} onPress={onClose} />
+          <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
+        </ButtonRow>
       }
       {...panel}
     >
@@ -49,5 +37,3 @@ export default function ConfirmDialog({
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ answer: { flexGrow: 1, minWidth: '45%' } });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { columnWidth, radius, space, useTheme } from '../../theme';
+import Heading from './Heading';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -19,9 +20,7 @@ export default function EmptyState({
       <View style={[styles.disc, { backgroundColor: tones[tone].tint }]}>
         <Icon name={icon} size={28} color={tone} />
       </View>
-      <Text role="heading" aria-level={2} variant="section" centered>
-        {title}
-      </Text>
+      <Heading centered>{title}</Heading>
       {message ? (
         <Text color="textQuiet" centered>
           {message}

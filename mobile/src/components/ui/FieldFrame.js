@@ -10,12 +10,12 @@ export default function FieldFrame({ label, optional = false, hint, error, corne
   return (
     <View style={styles.frame}>
       {label ? (
-        <Row>
+        <Row wrap style={styles.labelRow}>
           <Text color="textQuiet" strong>
             {label}
           </Text>
           {optional && (
-            <Text variant="note" color="caption" style={styles.whole}>
+            <Text variant="note" color="caption">
               {t('common.optional')}
             </Text>
           )}
@@ -39,6 +39,6 @@ export default function FieldFrame({ label, optional = false, hint, error, corne
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
-  whole: { flexShrink: 0 },
+  labelRow: { rowGap: 0 },
   corner: { marginLeft: 'auto' },
 });

@@ -6,14 +6,14 @@ import Spinner from './Spinner';
 import Tappable from './Tappable';
 import useBusyPress from './useBusyPress';
 
-const INKS = { bordered: 'text', filled: 'buttonLabel', plain: 'textQuiet' };
+const INKS = { quiet: 'text', filled: 'buttonLabel', plain: 'textQuiet' };
 
 /** `label` is what a screen reader says, and is required. */
 export default function IconButton({
   icon,
   label,
   onPress,
-  variant = 'bordered',
+  variant = 'quiet',
   color = INKS[variant],
   style,
   ...props
@@ -37,6 +37,6 @@ export default function IconButton({
 const themedStyles = ({ colors }) =>
   StyleSheet.create({
     square: { alignItems: 'center', borderRadius: radius.control },
-    bordered: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+    quiet: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
     filled: { backgroundColor: colors.buttonFill },
   });

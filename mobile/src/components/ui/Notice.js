@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, textScale, useTheme } from '../../theme';
+import { radius, scaledLength, space, textScale, typography, useTheme } from '../../theme';
+import { hasLargeText } from '../hasLargeText';
 import Icon from './Icon';
 import Text from './Text';
 import { TONE_ICONS } from './toneIcons';
 
 const LEAST_WIDTH = { line: 150, paragraph: 210 };
 
-/** A tinted strip. Its `action`, a button, stands beside the words while both fit. */
+/**
+ * A tinted strip. `action` is placed beside the text while both fit, and below it otherwise. Large
+ * text omits the icon to gain width.
+ */
 export default function Notice({
   tone = 'info',
   icon = TONE_ICONS[tone],
@@ -28,7 +32,9 @@ export default function Notice({
       style={[styles.strip, { backgroundColor: tones[tone].tint }, style]}
     >
       <View style={[styles.content, { flexBasis: leastWidth }]}>
-        <Icon name={icon} color={tone} />
+        {!hasLargeText() && (
+          <Icon name={icon} color={tone} lineHeight={scaledLength(typography.prose.lineHeight)} />
+        )}
         <View style={styles.words}>
           {title ? (
             <Text color={tone} strong>

@@ -2,17 +2,19 @@ import { StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { columnWidth, radius, space, useStyles } from '../../theme';
+import useDesk from '../useDesk';
 import { cardSurface } from './Card';
+import Heading from './Heading';
 import IconButton from './IconButton';
 import KeyboardRoom from './KeyboardRoom';
 import Overlay from './Overlay';
 import ScrollArea from './ScrollArea';
-import Text from './Text';
 import useSafePadding from './useSafePadding';
 
 /**
- * A surface over the screen, placed at the `bottom` or the `center`. Back, Escape and a tap outside
- * call `onClose`. With `scroll` off it is tall and has no margins, for a list.
+ * A modal surface. `placement` is `bottom` or `center`; a desktop-sized window always centres it.
+ * Back, Escape and a tap outside call `onClose`. With `scroll` off it is tall and has no padding,
+ * for a list.
  */
 export default function Panel({
   visible,
@@ -27,7 +29,8 @@ export default function Panel({
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
   const { paddingBottom, ...otherSides } = useSafePadding();
-  const atBottom = placement === 'bottom';
+  const atDesk = useDesk();
+  const atBottom = placement === 'bottom' && !atDesk;
   const clearance = atBottom ? { paddingBottom } : { marginBottom: paddingBottom + space.xl };
 
   return (
@@ -38,12 +41,10 @@ export default function Panel({
       >
         <View
           testID={testID}
-          style={[styles.surface, atBottom && styles.sheet, !scroll && styles.fill, clearance]}
+          style={[styles.surface, atBottom && styles.sheet, !scroll && styles.tall, clearance]}
         >
           <View style={styles.heading}>
-            <Text role="heading" aria-level={2} variant="section" style={styles.title}>
-              {title}
-            </Text>
+            <Heading style={styles.title}>{title}</Heading>
             <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {scroll ? (
@@ -53,7 +54,9 @@ export default function Panel({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, atBottom && styles.sheetFooter]}>{footer}</View>
+          ) : null}
         </View>
         <TouchableWithoutFeedback accessible={false} focusable={false} onPress={onClose}>
           <View style={StyleSheet.absoluteFill} />
@@ -87,10 +90,11 @@ const themedStyles = ({ colors }) =>
       borderTopLeftRadius: radius.panel,
       borderTopRightRadius: radius.panel,
     },
+    tall: { flex: 1, maxWidth: columnWidth.page },
     fill: { flex: 1 },
     heading: {
       flexDirection: 'row',
-      alignItems: 'flex-start',
+      alignItems: 'center',
       padding: space.sm,
       paddingLeft: space.page,
       paddingBottom: 0,
@@ -98,4 +102,10 @@ const themedStyles = ({ colors }) =>
     title: { flex: 1, paddingVertical: 10 },
     content: { gap: space.lg, padding: space.page, paddingTop: space.xs },
     footer: { gap: space.sm, padding: space.page, paddingTop: space.sm },
+    sheetFooter: {
+      paddingTop: space.md,
+      paddingBottom: space.md,
+      borderTopWidth: 1,
+      borderColor: colors.rule,
+    },
   });

@@ -9,8 +9,11 @@ import Text from './Text';
 /** Any larger, and a long word would break beside the buttons of a small phone. */
 const LARGEST_TITLE = 30;
 
-/** `caption` is a few words or an element of your own. `children` go under the title. */
-export default function ScreenHeader({ caption, title, onBack, action, children }) {
+/**
+ * `caption` is a string or an element. `action` is a button at the right edge. `status` is a pill in
+ * the same position, which moves below the title before the title wraps. `children` go under both.
+ */
+export default function ScreenHeader({ caption, title, onBack, action, status, children }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
 
@@ -19,7 +22,7 @@ export default function ScreenHeader({ caption, title, onBack, action, children 
       <View style={styles.line}>
         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
         <View style={styles.rest}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, action && styles.titlesBesideAction]}>
             {typeof caption === 'string' ? (
               <Text variant="overline" color="accentText">
                 {caption}
@@ -32,6 +35,7 @@ export default function ScreenHeader({ caption, title, onBack, action, children 
             </CappedText>
           </View>
           {action ? <View style={styles.action}>{action}</View> : null}
+          {status ? <View style={styles.status}>{status}</View> : null}
         </View>
       </View>
       {children}
@@ -59,10 +63,12 @@ const themedStyles = ({ colors }) =>
     },
     titles: {
       flexGrow: 1,
-      flexBasis: '50%',
+      maxWidth: '100%',
       justifyContent: 'center',
       gap: 2,
       minHeight: height.touch,
     },
+    titlesBesideAction: { flexBasis: '50%' },
+    status: { alignSelf: 'center', maxWidth: '100%' },
     action: { justifyContent: 'center', minHeight: height.touch, maxWidth: '100%' },
   });

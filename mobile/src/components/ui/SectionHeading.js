@@ -1,30 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme';
+import Heading from './Heading';
 import Row from './Row';
 import Text from './Text';
 
+const COUNT_SPACING = '\u00a0\u00a0';
+
+/** `count` is part of the title's text, so it stays beside the last word when the title wraps. */
 export default function SectionHeading({ title, count, action }) {
   return (
-    <Row wrap style={styles.heading}>
-      <Row style={styles.words}>
-        <Text role="heading" aria-level={2} variant="section">
-          {title}
-        </Text>
+    <Row wrap spread style={styles.heading}>
+      <Heading>
+        {title}
         {count != null && (
-          <Text variant="lead" color="caption" style={styles.count}>
+          <Text variant="lead" color="caption">
+            {COUNT_SPACING}
             {count}
           </Text>
         )}
-      </Row>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      </Heading>
+      {action}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { paddingTop: space.sm },
-  words: { maxWidth: '100%' },
-  count: { flexShrink: 0 },
-  action: { marginLeft: 'auto', maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ heading: { paddingTop: space.sm } });

@@ -1,16 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radius, space, useStyles } from '../../theme';
+import { height, radius, space, useStyles } from '../../theme';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** Chooses one of a few short `options` (`{ value, label }`). Large text stacks them. */
+/**
+ * Chooses one of a few short `options` (`{ value, label }`). They share one line or, once they have
+ * wrapped, take a line each until the window's width or the labels change.
+ */
 export default function Segments({ label, options, value, onChange, testID }) {
   const styles = useStyles(themedStyles);
-  const share = { minWidth: `${Math.floor(100 / options.length)}%` };
+  const { width } = useWindowDimensions();
+  const layoutKey = [width, ...options.map((option) => option.label)].join();
+  const [wrappedLayoutKey, setWrappedLayoutKey] = useState(null);
+  const columnCount = wrappedLayoutKey === layoutKey ? 1 : options.length;
+  const share = { minWidth: `${Math.floor(100 / columnCount)}%` };
+
+  function detectWrapping({ nativeEvent: { layout } }) {
+    if (layout.height >= 2 * height.touch) setWrappedLayoutKey(layoutKey);
+  }
 
   return (
-    <View role="radiogroup" aria-label={label} testID={testID} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      testID={testID}
+      onLayout={detectWrapping}
+      style={styles.track}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
-import { radius, space, useStyles } from '../../theme';
+import { radius, useStyles } from '../../theme';
 import FieldFrame from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
-import Icon from './Icon';
+import FieldValue from './FieldValue';
 import IconButton from './IconButton';
 import Tappable from './Tappable';
-import Text from './Text';
 
 /** A field that opens a picker. `text` is the current choice, shown in full. */
 export default function SelectField({
@@ -23,22 +22,19 @@ export default function SelectField({
 }) {
   const { t } = useI18n();
   const shared = useStyles(fieldStyles);
-  const shown = text || (placeholder ?? t('common.choose'));
+  const emptyText = placeholder ?? t('common.choose');
 
   return (
     <FieldFrame label={label} {...frame}>
       <View style={[shared.box, frame.error && shared.invalid]}>
         <Tappable
-          label={`${label}: ${shown}`}
+          label={`${label}: ${text || emptyText}`}
           onPress={onPress}
           disabled={disabled}
           testID={testID}
           style={styles.opener}
         >
-          <Text variant="entry" color={text ? 'text' : 'caption'} style={styles.choice}>
-            {shown}
-          </Text>
-          <Icon name={icon} />
+          <FieldValue text={text} placeholder={emptyText} icon={icon} />
         </Tappable>
         {onClear && text ? (
           <IconButton
@@ -53,14 +49,4 @@ export default function SelectField({
   );
 }
 
-const styles = StyleSheet.create({
-  opener: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.control,
-  },
-  choice: { flex: 1 },
-});
+const styles = StyleSheet.create({ opener: { flex: 1, borderRadius: radius.control } });

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** A whole line that can be tapped: an icon, a label over its hint, and marks at either end. */
+/** A whole line that can be tapped: an icon, a label over its hint and `children`, and marks at either end. */
 export default function TappableRow({
   icon,
   label,
@@ -13,6 +13,7 @@ export default function TappableRow({
   color,
   leading,
   trailing,
+  children,
   style,
   ...props
 }) {
@@ -31,6 +32,7 @@ export default function TappableRow({
             {hint}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing}
     </Tappable>
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: height.large,
-    paddingVertical: space.sm,
+    paddingVertical: space.md,
     borderRadius: radius.inner,
   },
   unfaded: { opacity: 1 },

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
-import { columnWidth, radius, space, useTheme } from '../../theme';
+import { columnWidth, PALETTES, radius, space, useTheme } from '../../theme';
 import Icon from './Icon';
 import { drawToast } from './showToast';
 import Tappable from './Tappable';
@@ -45,20 +45,24 @@ export default function ToastHost() {
   return <Toast type="toned" config={LAYOUTS} topOffset={insets.top + space.md} />;
 }
 
+/** Uses inverted colours, which set it apart from the notices and buttons that it overlaps. */
 function TonedToast({ text1: title, text2: body, onPress, props: { tone, leadsOn } }) {
-  const { tint, solid } = useTheme().tones[tone];
+  const { colors, scheme } = useTheme();
+  const invertedTones = PALETTES[scheme === 'dark' ? 'light' : 'dark'].tones;
   return (
     <Tappable
       testID="toast"
       onPress={onPress}
-      style={[styles.toast, { backgroundColor: tint, borderColor: solid }]}
+      style={[styles.toast, { backgroundColor: colors.text, borderColor: colors.page }]}
     >
-      <Icon name={TONE_ICONS[tone]} color={tone} />
+      <Icon name={TONE_ICONS[tone]} style={{ color: invertedTones[tone].text }} />
       <View style={styles.words}>
-        <Text strong>{title}</Text>
-        {body ? <Text>{body}</Text> : null}
+        <Text color="page" strong>
+          {title}
+        </Text>
+        {body ? <Text color="page">{body}</Text> : null}
       </View>
-      {leadsOn && <Icon name="chevron-right" color={tone} />}
+      {leadsOn && <Icon name="chevron-right" color="page" />}
     </Tappable>
   );
 }
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     maxWidth: columnWidth.dialog,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderWidth: 1,
+    borderWidth: 2,
     borderRadius: radius.card,
   },
   words: { flexShrink: 1, gap: 2 },

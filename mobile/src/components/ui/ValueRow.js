@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { space, textScale } from '../../theme';
 import Text from './Text';
+
+/** Fits the largest amount on one line, at a text scale of 1. */
+const MIN_VALUE_WIDTH = 140;
 
 /** A label beside its `value` (or `children`), or above it when large text leaves no room. */
 export default function ValueRow({ label, value, color, children, testID }) {
@@ -11,7 +14,7 @@ export default function ValueRow({ label, value, color, children, testID }) {
       <Text color="caption" style={styles.label}>
         {label}
       </Text>
-      <View testID={testID} style={styles.value}>
+      <View testID={testID} style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * textScale() }]}>
         {children || (
           <Text color={color} selectable>
             {value}
@@ -30,6 +33,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingVertical: 2,
   },
-  label: { minWidth: '29%' },
-  value: { flexGrow: 1, flexBasis: '52%' },
+  label: { minWidth: '32%' },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

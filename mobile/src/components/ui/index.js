@@ -1,5 +1,6 @@
 export { default as BarChart } from './BarChart';
 export { default as Button } from './Button';
+export { default as ButtonRow } from './ButtonRow';
 export { default as CappedText } from './CappedText';
 export { default as Card, cardSurface } from './Card';
 export { default as CardList } from './CardList';
@@ -17,6 +18,7 @@ export { default as FactLine } from './FactLine';
 export { default as FailedState } from './FailedState';
 export { default as Field } from './Field';
 export { default as FieldFrame } from './FieldFrame';
+export { default as Heading } from './Heading';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as InitialsDisc } from './InitialsDisc';

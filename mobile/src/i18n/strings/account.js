@@ -55,7 +55,7 @@ export default {
       line: 'Orders and inspections, with or without a signal.',
       account: 'Phone number or account',
       submit: 'Sign in',
-      forgotten: 'Forgot your password? Ask an administrator to reset it.',
+      forgotten: 'Forgot your password? Ask an administrator.',
       ended: 'Your sign-in has ended. Sign in again; your offline drafts are still here.',
     },
     server: {

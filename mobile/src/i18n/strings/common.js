@@ -19,7 +19,7 @@ export default {
     showPassword: '显示密码',
     failedTitle: '加载失败',
     offlineTitle: '暂时连不上服务器',
-    offlineLine: '此页需要联网查看，请在有信号的地方重试。',
+    offlineLine: '此页需要联网，请到有信号处重试。',
     failure: {
       unreachable: '连不上服务器，请检查网络后重试。',
       foreign: '服务器没有正常响应。如果当前 Wi-Fi 需要登录，请先登录再重试。',
@@ -88,8 +88,8 @@ export default {
     },
     time: {
       months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-      day: '%{date} %{month}',
-      dayOfYear: '%{date} %{month} %{year}',
+      day: '%{date}\u00a0%{month}',
+      dayOfYear: '%{date}\u00a0%{month} %{year}',
       underMinute: '<1 min',
       minutes: '%{minutes} min',
       hours: '%{hours} h',

@@ -1,7 +1,7 @@
 export default {
   zh: {
     title: '查看文件',
-    position: '第 %{page} 页，共 %{pageCount} 页',
+    position: '第 %{page}/%{pageCount} 页',
     zoomIn: '放大',
     zoomOut: '缩小',
     cannotShow: '无法打开这个文件',

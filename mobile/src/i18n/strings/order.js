@@ -33,7 +33,7 @@ export default {
       openHere: '这个位置已有 %{count} 张工单未关单',
     },
     fields: {
-      locationExample: '如：3栋2单元电梯厅',
+      locationExample: '如：3栋电梯厅',
       descriptionExample: '出了什么问题，需要怎么处理',
       deadlineWithin: '不填则为提交后 %{hours} 小时内。',
       deadlineOtherwise: '不填则为 %{time}。',

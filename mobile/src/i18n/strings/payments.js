@@ -4,7 +4,7 @@ export default {
     opening: '正在向银行申请收款码',
     codeFor: '%{amount} 的收款码',
     scan: '请住户扫码付款',
-    timeLeft: '%{time} 后过期',
+    timeLeft: '有效期剩余 %{time}',
     outOfTouch: '暂时查不到付款结果，正在重试。收款码仍可使用。',
     regenerate: '重新生成',
     backToOrder: '返回工单',

@@ -50,8 +50,8 @@ export default {
     collected: 'Collected',
     byType: 'Raised, by type',
     byPerson: 'By assignee',
-    accepting: 'To accept',
-    completing: 'To complete',
+    accepting: 'Accepted in',
+    completing: 'Done in',
     basis:
       'Raised, still overdue and the times to dispatch and accept cover the orders raised on these days. The other figures cover the orders completed on them. A reassigned order counts for its last assignee.',
     none: 'No orders on these days',

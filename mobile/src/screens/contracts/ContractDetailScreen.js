@@ -2,7 +2,7 @@ import { decisionRefusal } from '@lanetend/rules';
 
 import ContractStatus from '../../components/contracts/ContractStatus';
 import FileList from '../../components/documents/FileList';
-import { Card, QueryState, Screen, ScreenHeader, Text, ValueRow } from '../../components/ui';
+import { Card, Heading, QueryState, Screen, ScreenHeader, ValueRow } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { fetchContract } from '../../lib/contractsClient';
 import { useRequest } from '../../stores/requests';
@@ -22,7 +22,7 @@ export default function ContractDetailScreen({ navigation, route }) {
         <ScreenHeader
           title={t('contracts.detail')}
           onBack={navigation.goBack}
-          action={
+          status={
             contract && <ContractStatus contract={contract} size="large" testID="contract-status" />
           }
         />
@@ -34,9 +34,7 @@ export default function ContractDetailScreen({ navigation, route }) {
         {({ title, attachments, creatorName, createdAt, approverName, decidedAt, comment }) => (
           <>
             <Card>
-              <Text role="heading" aria-level={2} variant="section" selectable>
-                {title}
-              </Text>
+              <Heading selectable>{title}</Heading>
               <ContractTerms contract={contract} />
             </Card>
             <Card caption={t('contracts.approval')}>

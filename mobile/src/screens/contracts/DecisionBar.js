@@ -1,10 +1,9 @@
 import { decisionInput, LIMITS } from '@lanetend/rules';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FormPanel, FormText, useSchemaForm } from '../../components/forms';
 import PropertyLine from '../../components/properties/PropertyLine';
-import { Button, Notice, Row, Text } from '../../components/ui';
+import { Button, ButtonRow, Notice, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useOnline } from '../../stores/connectionStore';
 import { decideContract } from '../../stores/contractStore';
@@ -21,7 +20,6 @@ export default function DecisionBar({ contract }) {
     label: t(`contracts.${decision}.label`),
     disabled: !online,
     onPress: () => setAsked(decision),
-    style: styles.answer,
   });
 
   return (
@@ -29,10 +27,10 @@ export default function DecisionBar({ contract }) {
       {!online && (
         <Notice tone="warning" icon="cloud-off-outline" message={t('contracts.offline')} />
       )}
-      <Row wrap>
+      <ButtonRow>
         <Button variant="outlined" color="danger" {...answer('reject')} />
         <Button {...answer('approve')} />
-      </Row>
+      </ButtonRow>
       {asked && (
         <DecisionPanel contract={contract} decision={asked} onClose={() => setAsked(null)} />
       )}
@@ -75,5 +73,3 @@ function DecisionPanel({ contract, decision, onClose }) {
     </FormPanel>
   );
 }
-
-const styles = StyleSheet.create({ answer: { flexGrow: 1, minWidth: '45%' } });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import ConflictNotice from '../../components/drafts/ConflictNotice';
-import { Button, Card, Row } from '../../components/ui';
+import { Button, ButtonRow, Card } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { holdsUpChain, isUnsent, mayRaiseAnew, raiseDraftAnew } from '../../stores/draftActions';
 import { submitDraft, useSubmission } from '../../stores/submitStore';
@@ -36,30 +36,30 @@ export default function DraftCard({ draft, onDiscard }) {
       {mayRaiseAnew(draft) && (
         <Button label={t('drafts.raiseAnew')} onPress={() => raiseDraftAnew(draft)} />
       )}
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="quiet"
           label={t('drafts.open')}
           onPress={() => navigation.navigate(SCREENS[draft.kind], { id: draft.id })}
         />
         {unsent.length > 0 && (
-          <>
-            <Button
-              variant="quiet"
-              label={t('drafts.submit')}
-              disabled={running}
-              onPress={() => submitDraft(draft)}
-            />
-            <Button
-              variant="quiet"
-              color="danger"
-              label={t('drafts.discard')}
-              disabled={running}
-              onPress={() => onDiscard(unsent)}
-            />
-          </>
+          <Button
+            variant="quiet"
+            label={t('drafts.submit')}
+            disabled={running}
+            onPress={() => submitDraft(draft)}
+          />
         )}
-      </Row>
+        {unsent.length > 0 && (
+          <Button
+            variant="quiet"
+            color="danger"
+            label={t('drafts.discard')}
+            disabled={running}
+            onPress={() => onDiscard(unsent)}
+          />
+        )}
+      </ButtonRow>
     </Card>
   );
 }

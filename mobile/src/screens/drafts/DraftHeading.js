@@ -9,7 +9,7 @@ export default function DraftHeading({ draft: { kind, propertyId, subject, syncS
   const propertyName = usePropertyLabel(propertyId) ?? subject.propertyName;
   const isOrder = kind === 'order';
   const caption = isOrder
-    ? [subject.number, t(`vocabulary.orderType.${subject.type}`)]
+    ? [subject.number, t(`vocabulary.trade.${subject.type}`)]
     : [t('drafts.task'), formatDay(subject.dueDate)];
 
   return (

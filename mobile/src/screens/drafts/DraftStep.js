@@ -35,8 +35,6 @@ export default function DraftStep({ item, isHeldUp, onDiscard }) {
           />
         )}
       </Row>
-      {item.input.note ? <Text color="textQuiet">{item.input.note}</Text> : null}
-      <PhotoGrid photoIds={photoIdsOf(item)} />
       {item.failure && (
         <Notice
           tone="danger"
@@ -48,6 +46,8 @@ export default function DraftStep({ item, isHeldUp, onDiscard }) {
           }
         />
       )}
+      {item.input.note ? <Text color="textQuiet">{item.input.note}</Text> : null}
+      <PhotoGrid photoIds={photoIdsOf(item)} />
     </Column>
   );
 }

@@ -23,11 +23,11 @@ export default function DraftsScreen({ navigation }) {
   const { t } = useI18n();
   const drafts = useWork((work) => work.drafts);
   const unreadableCount = useWork((work) => work.unreadableCount);
-  const [doomed, setDoomed] = useState(null);
+  const [discardTarget, setDiscardTarget] = useState(null);
 
   const renderDraft = useCallback(
     ({ item: draft }) => (
-      <DraftCard draft={draft} onDiscard={(items) => setDoomed({ draft, items })} />
+      <DraftCard draft={draft} onDiscard={(items) => setDiscardTarget({ draft, items })} />
     ),
     [],
   );
@@ -41,7 +41,8 @@ export default function DraftsScreen({ navigation }) {
       <CardList
         data={drafts}
         renderItem={renderDraft}
-        header={<Preamble unreadableCount={unreadableCount} />}
+        header={<UnreadableNotice count={unreadableCount} />}
+        footer={<AutoSubmitSwitch />}
         empty={
           unreadableCount === 0 && (
             <EmptyState
@@ -53,32 +54,39 @@ export default function DraftsScreen({ navigation }) {
           )
         }
       />
-      {doomed && <DiscardQuestion {...doomed} onClose={() => setDoomed(null)} />}
+      {discardTarget && (
+        <DiscardQuestion {...discardTarget} onClose={() => setDiscardTarget(null)} />
+      )}
     </Screen>
   );
 }
 
-function Preamble({ unreadableCount }) {
+function UnreadableNotice({ count }) {
+  const { t } = useI18n();
+  if (count === 0) return null;
+  return (
+    <Column padded>
+      <Notice
+        tone="danger"
+        title={t('drafts.unreadable.title', { count })}
+        message={t('drafts.unreadable.message')}
+      />
+    </Column>
+  );
+}
+
+function AutoSubmitSwitch() {
   const { t } = useI18n();
   const { onReconnection } = useSubmitSettings();
   return (
-    <Column padded>
-      <RowGroup>
-        <SwitchRow
-          label={t('drafts.onReconnection')}
-          hint={t('drafts.onReconnectionHint')}
-          value={onReconnection}
-          onChange={(value) => useSubmitSettings.setState({ onReconnection: value })}
-        />
-      </RowGroup>
-      {unreadableCount > 0 && (
-        <Notice
-          tone="danger"
-          title={t('drafts.unreadable.title', { count: unreadableCount })}
-          message={t('drafts.unreadable.message')}
-        />
-      )}
-    </Column>
+    <RowGroup>
+      <SwitchRow
+        label={t('drafts.onReconnection')}
+        hint={t('drafts.onReconnectionHint')}
+        value={onReconnection}
+        onChange={(value) => useSubmitSettings.setState({ onReconnection: value })}
+      />
+    </RowGroup>
   );
 }
 

@@ -3,11 +3,11 @@ import { hasDuty } from '@lanetend/rules';
 import FileList from '../../components/documents/FileList';
 import {
   Card,
+  Heading,
   IconButton,
   QueryState,
   Screen,
   ScreenHeader,
-  Text,
   ValueRow,
 } from '../../components/ui';
 import { useI18n } from '../../i18n';
@@ -42,9 +42,7 @@ export default function EquipmentDetailScreen({ navigation, route }) {
         {({ name, model, location, documents }) => (
           <>
             <Card>
-              <Text role="heading" aria-level={2} variant="section" selectable>
-                {name}
-              </Text>
+              <Heading selectable>{name}</Heading>
               <ValueRow label={t('vocabulary.property')} value={propertyName} />
               <ValueRow label={t('equipment.location')} value={location} />
               <ValueRow label={t('equipment.model')} value={model} />

@@ -1,25 +1,14 @@
 import { hasDuty } from '@lanetend/rules';
-import { StyleSheet } from 'react-native';
 
-import DraftsBanner from '../../components/drafts/DraftsBanner';
 import FirstLoad from '../../components/drafts/FirstLoad';
-import RefreshedLine from '../../components/drafts/RefreshedLine';
 import TaskRow from '../../components/inspections/TaskRow';
-import PropertySwitch from '../../components/properties/PropertySwitch';
-import {
-  Button,
-  CardList,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  SectionHeading,
-} from '../../components/ui';
+import TabHeader from '../../components/TabHeader';
+import { Button, CardList, EmptyState, Screen, SectionHeading } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { chooseProperty } from '../../stores/propertyStore';
 import { refreshWork } from '../../stores/refreshStore';
 import { useUser } from '../../stores/sessionStore';
 import { useChosenTasks, useTodoTasks } from '../../stores/taskStore';
-import { space } from '../../theme';
 
 const kindOf = (row) => (row.heading ? 'heading' : 'task');
 
@@ -36,25 +25,12 @@ export default function InspectionTasksScreen({ navigation }) {
       ...tasks,
     ]);
 
-  const statistics = hasDuty(user, 'viewStatistics') && (
-    <Button
-      variant="quiet"
-      icon="chart-bar"
-      label={t('inspections.statistics.short')}
-      onPress={() => navigation.navigate('InspectionStatistics')}
-    />
-  );
-
-  const header = (
-    <>
-      <ScreenHeader
-        caption={<PropertySwitch />}
-        title={t('vocabulary.tab.inspection')}
-        action={statistics}
-      />
-      <DraftsBanner style={styles.banner} />
-    </>
-  );
+  const statisticsButton = hasDuty(user, 'viewStatistics') && {
+    variant: 'quiet',
+    icon: 'chart-bar',
+    label: t('inspections.statistics.short'),
+    onPress: () => navigation.navigate('InspectionStatistics'),
+  };
 
   return (
     <Screen scroll={false}>
@@ -64,14 +40,13 @@ export default function InspectionTasksScreen({ navigation }) {
         renderItem={renderRow}
         // A new day's tasks arrive at the top, and must not be held out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        header={header}
+        header={<TabHeader title={t('vocabulary.tab.inspection')} button={statisticsButton} />}
         onRefresh={refreshWork}
         empty={
           <FirstLoad>
             <NoTasks />
           </FirstLoad>
         }
-        footer={<RefreshedLine centered />}
       />
     </Screen>
   );
@@ -97,5 +72,3 @@ function NoTasks() {
     />
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: space.page, marginTop: space.md } });

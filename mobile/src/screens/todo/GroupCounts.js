@@ -1,7 +1,7 @@
 import { hasRole } from '@lanetend/rules';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import useDesk from '../../components/orders/useDesk';
+import useDesk from '../../components/useDesk';
 import { Tappable, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useUser } from '../../stores/sessionStore';

@@ -5,7 +5,7 @@ import ContractRow from '../../components/contracts/ContractRow';
 import FirstLoad from '../../components/drafts/FirstLoad';
 import TaskRow from '../../components/inspections/TaskRow';
 import OrderRow from '../../components/orders/OrderRow';
-import useDesk from '../../components/orders/useDesk';
+import useDesk from '../../components/useDesk';
 import useSteadyList from '../../components/orders/useSteadyList';
 import WorkHeader from '../../components/orders/WorkHeader';
 import DispatchPanel from '../../components/staff/DispatchPanel';

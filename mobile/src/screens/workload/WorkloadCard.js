@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import CallButton from '../../components/CallButton';
 import { hasLargeText } from '../../components/hasLargeText';
-import useDesk from '../../components/orders/useDesk';
+import useDesk from '../../components/useDesk';
 import { Card, Column, InitialsDisc, Pill, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { height, radius, space, useStyles } from '../../theme';

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../../i18n';
 import { radius, space, textScale, useStyles } from '../../../theme';
 import { FormField } from '../../forms';
-import { hasLargeText } from '../../hasLargeText';
 import { FieldFrame, Icon, Tappable, Text } from '../../ui';
 
 const ICONS = {
@@ -16,8 +15,9 @@ const ICONS = {
   quality: 'check-decagram-outline',
 };
 
-/** Room for the longest of the words, at the usual text size. */
-const TILE_WIDTH = 106;
+/** The width of each locale's longest label, at a text scale of 1. */
+const MAX_LABEL_WIDTH = { zh: 56, en: 88 };
+const TILE_PADDING_WIDTH = 18;
 
 /** The order types as pictured tiles: three in a row, or fewer where their words need the room. */
 export default function FormOrderType({ name }) {
@@ -41,11 +41,11 @@ export default function FormOrderType({ name }) {
 }
 
 function Tile({ type, chosen, onPress }) {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
   const styles = useStyles(themedStyles);
   const label = t(`vocabulary.trade.${type}`);
   const ink = chosen ? 'active' : 'textQuiet';
-  const flexBasis = hasLargeText() ? 'auto' : TILE_WIDTH * textScale();
+  const flexBasis = MAX_LABEL_WIDTH[locale] * textScale() + TILE_PADDING_WIDTH;
 
   return (
     <View style={[styles.cell, { flexBasis }]}>

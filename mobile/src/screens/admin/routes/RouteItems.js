@@ -1,6 +1,7 @@
 import { LIMITS } from '@lanetend/rules';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { FormText } from '../../../components/forms';
 import { Button, Column, IconButton, Row, SectionHeading } from '../../../components/ui';
@@ -40,10 +41,10 @@ export default function RouteItems({ propertyId }) {
           next={`items.${number}.name`}
           {...(index === last && { onSubmitEditing: () => hasRoom && add() })}
         />
-        <Row wrap spread>
+        <Row wrap style={styles.controls}>
           <ItemEquipment path={`items.${index}`} propertyId={propertyId} />
           {last > 0 && (
-            <Row gap="xs">
+            <Row gap="xs" style={styles.tools}>
               <IconButton
                 {...tool('moveUp', 'arrow-up')}
                 disabled={index === 0}
@@ -75,3 +76,8 @@ export default function RouteItems({ propertyId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { rowGap: 0 },
+  tools: { marginLeft: 'auto' },
+});

@@ -9,10 +9,10 @@ import {
   Column,
   EmptyState,
   FactLine,
+  Heading,
   Screen,
   ScreenHeader,
   SwitchRow,
-  Text,
 } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import ItemCard from './ItemCard';
@@ -26,7 +26,7 @@ export default function RunPage({ task, onLeave }) {
     <ScreenHeader
       caption={formatDay(task.dueDate)}
       title={t('inspections.run.title')}
-      action={<TaskStatus task={task} />}
+      status={<TaskStatus task={task} size="large" />}
       onBack={onLeave}
     />
   );
@@ -42,9 +42,7 @@ export default function RunPage({ task, onLeave }) {
   return (
     <Screen testID="inspection-run" header={header} footer={footer}>
       <Column gap="xs">
-        <Text role="heading" aria-level={2} variant="section">
-          {task.routeName}
-        </Text>
+        <Heading>{task.routeName}</Heading>
         <PropertyLine id={task.propertyId} />
         <TaskProgress task={task} />
         {task.finishedAt ? (

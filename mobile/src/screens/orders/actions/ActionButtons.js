@@ -1,9 +1,8 @@
 import { ORDER_ACTIONS } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { SubmitButton } from '../../../components/forms';
-import { Button, Column, Notice, Row } from '../../../components/ui';
+import { Button, ButtonRow, Notice } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { useOnline } from '../../../stores/connectionStore';
 import { isDestructive } from './actionLooks';
@@ -19,7 +18,7 @@ export default function ActionButtons({ action }) {
       {cutOff && (
         <Notice tone="warning" icon="cloud-off-outline" message={t('order.blocked.offline')} />
       )}
-      <Row style={styles.buttons}>
+      <ButtonRow>
         {isDestructive(action) && (
           <Button
             variant="quiet"
@@ -29,17 +28,13 @@ export default function ActionButtons({ action }) {
             testID="action-dismiss"
           />
         )}
-        <Column fill>
-          <SubmitButton
-            testID="action-save"
-            label={t(`order.form.${action}.submit`)}
-            variant={isDestructive(action) ? 'danger' : 'filled'}
-            disabled={cutOff}
-          />
-        </Column>
-      </Row>
+        <SubmitButton
+          testID="action-save"
+          label={t(`order.form.${action}.submit`)}
+          variant={isDestructive(action) ? 'danger' : 'filled'}
+          disabled={cutOff}
+        />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { alignItems: 'flex-end' } });

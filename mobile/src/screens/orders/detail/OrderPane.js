@@ -30,7 +30,7 @@ export default function OrderPane({ id, onBack }) {
           caption={t(`vocabulary.orderType.${order.type}`)}
           title={order.number ?? t('order.unnumbered')}
           onBack={onBack}
-          action={<OrderStatus order={order} size="large" />}
+          status={<OrderStatus order={order} size="large" />}
         />
       }
       footer={<StepBar order={order} />}

@@ -52,16 +52,22 @@ export default function TimelineEntry({ event, isLast }) {
   );
 }
 
+/** The new value is a separate text, so that it moves to the next line before it breaks. */
 function Change({ field, from, to }) {
   const { t } = useI18n();
+  const styles = useStyles(themedStyles);
   return (
-    <Text color="textQuiet" selectable>
-      {t('order.timeline.changedFrom', {
-        field: t(`vocabulary.orderField.${field}`),
-        from: wordValue(field, from),
-      })}
-      <Text strong>{wordValue(field, to)}</Text>
-    </Text>
+    <View style={styles.change}>
+      <Text color="textQuiet" selectable>
+        {t('order.timeline.changedFrom', {
+          field: t(`vocabulary.orderField.${field}`),
+          from: wordValue(field, from),
+        })}
+      </Text>
+      <Text strong selectable>
+        {wordValue(field, to)}
+      </Text>
+    </View>
   );
 }
 
@@ -79,6 +85,7 @@ const themedStyles = ({ colors }) =>
     thread: { flex: 1, width: 2, backgroundColor: colors.border },
     words: { paddingTop: space.xs },
     followed: { paddingBottom: space.lg },
+    change: { flexDirection: 'row', flexWrap: 'wrap' },
     note: {
       alignSelf: 'flex-start',
       paddingHorizontal: space.md,

@@ -24,7 +24,7 @@ export default function WorkCard({ order }) {
           {order.result}
         </Text>
       )}
-      <Row gap="md" style={styles.stages}>
+      <Row gap="lg" style={styles.stages}>
         {stages.map(({ action, photoIds }) => (
           <Column key={action} fill gap="sm" testID={`photos-${PHOTO_STAGES[action]}`}>
             {order.result && (

@@ -1,7 +1,7 @@
 import { ORDER_TYPES, PRIORITIES } from '@lanetend/rules';
 import { StyleSheet } from 'react-native';
 
-import useDesk from '../../../components/orders/useDesk';
+import useDesk from '../../../components/useDesk';
 import PropertyField from '../../../components/properties/PropertyField';
 import ExportButton from '../../../components/report/ExportButton';
 import { Button, ChipGroup, FieldFrame, Panel, Row } from '../../../components/ui';
@@ -33,7 +33,6 @@ export default function FilterPanel({ view, count, onClose }) {
     <Panel
       testID="filter-panel"
       title={t('pool.filter.title')}
-      placement={atDesk ? 'center' : 'bottom'}
       onClose={onClose}
       footer={
         <Row wrap>

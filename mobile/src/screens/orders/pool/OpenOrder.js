@@ -1,6 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { EmptyState } from '../../../components/ui';
+import { Column, EmptyState } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import OrderPane from '../detail/OrderPane';
 import useSideBySide from './useSideBySide';
@@ -17,15 +15,13 @@ export default function OpenOrder({ route, navigation }) {
   }
   return (
     sideBySide && (
-      <View style={styles.middle}>
+      <Column padded>
         <EmptyState
           icon="clipboard-text-outline"
           title={t('pool.pane.title')}
           message={t('pool.pane.line')}
         />
-      </View>
+      </Column>
     )
   );
 }
-
-const styles = StyleSheet.create({ middle: { flex: 1, justifyContent: 'center' } });

@@ -1,7 +1,7 @@
 import { memo, useCallback, useState } from 'react';
 
 import OrderRow from '../../../components/orders/OrderRow';
-import useDesk from '../../../components/orders/useDesk';
+import useDesk from '../../../components/useDesk';
 import DispatchPanel from '../../../components/staff/DispatchPanel';
 import { QueryList, Screen, useBackPress } from '../../../components/ui';
 import { useUser } from '../../../stores/sessionStore';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { textScale } from '../../theme';
+import { textScale } from '../theme';
 
 const DESK = { width: 1100, height: 560 };
 
