@@ -1,7 +1,7 @@
 import { isOpen, isOverdue, isUnfinished, OPEN_STATUSES, TODO_ORDER_GROUPS } from '@lanetend/rules';
 import { describe, expect, test } from 'vitest';
 
-import { POOL_SORTS } from '../../mobile/src/utils/orderSorts.js';
+import { POOL_SORTS, sortOrders } from '../../mobile/src/utils/orderSorts.js';
 import { countFilters, filterPool, NO_FILTERS } from '../../mobile/src/utils/poolFilters.js';
 import {
   countAll,
@@ -64,15 +64,18 @@ describe('the pool', () => {
 
   test.each(Object.keys(POOL_SORTS))('sorts by %s in one way, however the orders arrived', (sort) =>
     holds(any.orders, (orders) => {
-      const sorted = orders.toSorted(POOL_SORTS[sort]);
-      expect(orders.toReversed().toSorted(POOL_SORTS[sort])).toEqual(sorted);
+      const sorted = sortOrders(orders, sort);
+      expect(sortOrders(orders.toReversed(), sort)).toEqual(sorted);
       expectAscending(sorted.map(({ number }) => Boolean(number)));
     }),
   );
 
   test('by deadline puts the most pressing work first and finished work last', () =>
     holds(any.orders, (orders) => {
-      const sorted = orders.filter(({ number }) => number).toSorted(POOL_SORTS.deadline);
+      const sorted = sortOrders(
+        orders.filter(({ number }) => number),
+        'deadline',
+      );
       expectAscending(sorted.map((order) => `${isUnfinished(order) ? 0 : 1} ${order.dueAt}`));
     }));
 });

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { oncePerObject } from '../utils/oncePerObject';
-import { POOL_SORTS } from '../utils/orderSorts';
+import { sortOrders } from '../utils/orderSorts';
 import { NO_FILTERS, searchTextOf } from '../utils/poolFilters';
 import { useChosenPropertyId } from './propertyStore';
 import { rememberedStore } from './rememberedStore';
@@ -48,5 +48,4 @@ export function usePoolView() {
 const sortsOf = oncePerObject(() => ({}));
 
 /** Each list is sorted once for each `sort`, so that filtering and searching only walk it. */
-export const sortedPool = (orders, sort) =>
-  (sortsOf(orders)[sort] ??= [...orders].sort(POOL_SORTS[sort]));
+export const sortedPool = (orders, sort) => (sortsOf(orders)[sort] ??= sortOrders(orders, sort));

@@ -2,10 +2,19 @@ import { useMemo, useState } from 'react';
 
 import { fetchOrder } from '../lib/ordersClient';
 import { overlayOrder } from '../offline/overlay';
+import { oncePerObject } from '../utils/oncePerObject';
 import { useDraft } from './draftActions';
 import { useRequest } from './requests';
 import { useUser } from './sessionStore';
 import { useWork } from './workStore';
+
+// A selector runs several times a render, so each list of orders is scanned only once.
+const indexById = oncePerObject((orders) => new Map(orders.map((order) => [order.id, order])));
+const filterReworks = oncePerObject((orders) => orders.filter((order) => order.sourceOrderId));
+
+/** The open order whose `sourceOrderId` is `id`, if there is one. */
+export const useOpenRework = (id) =>
+  useWork(({ orders }) => filterReworks(orders).find((order) => order.sourceOrderId === id));
 
 /**
  * One order with its unsent work applied. An open order comes from the phone and makes no request.
@@ -14,7 +23,7 @@ import { useWork } from './workStore';
 export function useOrder(id) {
   const user = useUser();
   const draft = useDraft(id);
-  const held = useWork(({ orders }) => orders.find((order) => order.id === id));
+  const held = useWork(({ orders }) => indexById(orders).get(id));
   const request = useRequest(fetchOrder, { id }, { enabled: Boolean(id) && !held });
 
   // An order that ends while it is on screen leaves the phone, and stays up until it is fetched.

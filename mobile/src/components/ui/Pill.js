@@ -1,17 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useTheme } from '../../theme';
+import { radius, space, useStyles } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 function Pill({ label, tone = 'neutral', icon, size = 'regular', style, testID }) {
-  const { tones } = useTheme();
+  const tints = useStyles(themedTints);
   return (
-    <View
-      testID={testID}
-      style={[styles.pill, styles[size], { backgroundColor: tones[tone].tint }, style]}
-    >
+    <View testID={testID} style={[styles.pill, styles[size], tints[tone], style]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="overline" color={tone} style={styles.label}>
         {label}
@@ -21,6 +18,13 @@ function Pill({ label, tone = 'neutral', icon, size = 'regular', style, testID }
 }
 
 export default memo(Pill);
+
+const themedTints = ({ tones }) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(tones).map(([name, { tint }]) => [name, { backgroundColor: tint }]),
+    ),
+  );
 
 const styles = StyleSheet.create({
   pill: {

@@ -2,6 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { typography, useStyles } from '../../theme';
+import { textColorStyles } from './textColorStyles';
 
 /** `variant` names a step of the type scale, and `color` a colour or a tone of the theme. */
 export default function Text({
@@ -12,7 +13,7 @@ export default function Text({
   style,
   ...props
 }) {
-  const inks = useStyles(themedInks);
+  const textColors = useStyles(textColorStyles);
   const Face = variant === 'overline' ? Overline : NativeText;
   const face = variant !== 'overline' && typography[variant];
   return (
@@ -20,7 +21,7 @@ export default function Text({
       style={[
         styles.wrapping,
         face,
-        inks[color],
+        textColors[color],
         strong && typography.strong,
         centered && styles.centered,
         style,
@@ -35,14 +36,6 @@ function Overline({ style, ...props }) {
   const face = locale === 'zh' ? typography.overlineChinese : typography.overline;
   return <NativeText style={[face, style]} {...props} />;
 }
-
-const themedInks = ({ colors, tones }) =>
-  StyleSheet.create(
-    Object.fromEntries([
-      ...Object.entries(colors).map(([name, color]) => [name, { color }]),
-      ...Object.entries(tones).map(([name, tone]) => [name, { color: tone.text }]),
-    ]),
-  );
 
 const styles = StyleSheet.create({
   wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

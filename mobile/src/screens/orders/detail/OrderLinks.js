@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, RowGroup } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
-import { useOrder } from '../../../stores/useOrder';
-import { useWork } from '../../../stores/workStore';
+import { useOpenRework, useOrder } from '../../../stores/useOrder';
 
 /** Leads to the order that this one does again, to its own open rework, and to its equipment. */
 export default function OrderLinks({ order: { id, sourceOrderId, equipmentId } }) {
   const { t } = useI18n();
   const { navigate } = useNavigation();
   const { order: source } = useOrder(sourceOrderId);
-  const rework = useWork(({ orders }) => orders.find((order) => order.sourceOrderId === id));
+  const rework = useOpenRework(id);
   if (!sourceOrderId && !rework && !equipmentId) return null;
 
   return (

@@ -1,13 +1,13 @@
 import { memo, useCallback, useState } from 'react';
 
-import OrderRow from '../../../components/orders/OrderRow';
-import useDesk from '../../../components/useDesk';
 import DispatchPanel from '../../../components/staff/DispatchPanel';
 import { QueryList, Screen, useBackPress } from '../../../components/ui';
+import useDesk from '../../../components/useDesk';
 import { useUser } from '../../../stores/sessionStore';
 import { batchActionsOf } from '../../../utils/batches';
 import BatchOutcome from './BatchOutcome';
 import PoolEmpty from './PoolEmpty';
+import PoolRow from './PoolRow';
 import PoolToolbar from './PoolToolbar';
 import SelectionBar from './SelectionBar';
 import usePool from './usePool';
@@ -18,7 +18,7 @@ import WidePage from './WidePage';
 function PoolPage({ openId, onOpen, pane }) {
   const atDesk = useDesk();
   const pool = usePool();
-  const { view, ended, now, counts, query, listProps } = pool;
+  const { view, viewKey, ended, now, counts, query, listProps } = pool;
   const selection = useSelection();
   const [toDispatch, setToDispatch] = useState(null);
   const [batch, setBatch] = useState(null);
@@ -28,11 +28,15 @@ function PoolPage({ openId, onOpen, pane }) {
   useBackPress(ticked && selection.end);
 
   const { toggle } = selection;
+  const listRef = listProps.ref;
   const showProperty = !view.propertyId;
   const renderOrder = useCallback(
-    ({ item }) => (
-      <OrderRow
+    ({ item, index }) => (
+      <PoolRow
         order={item}
+        index={index}
+        viewKey={viewKey}
+        listRef={listRef}
         now={now}
         atDesk={atDesk}
         showProperty={showProperty}
@@ -43,7 +47,7 @@ function PoolPage({ openId, onOpen, pane }) {
         onDispatch={setToDispatch}
       />
     ),
-    [atDesk, maySelect, now, onOpen, openId, showProperty, ticked, toggle],
+    [atDesk, listRef, maySelect, now, onOpen, openId, showProperty, ticked, toggle, viewKey],
   );
 
   function concludeBatch(done) {

@@ -25,7 +25,8 @@ function useEndedOrders(view, wanted) {
 export default function usePool() {
   const view = usePoolView();
   const live = useWork((work) => work.orders);
-  const { shown: orders, now, listProps } = useSteadyList(live, JSON.stringify(view));
+  const viewKey = JSON.stringify(view);
+  const { shown: orders, now, listProps } = useSteadyList(live, viewKey);
   const { rows, counts, overdueCount } = useMemo(
     () => filterPool(sortedPool(orders, view.sort), view, now),
     [now, orders, view],
@@ -35,6 +36,7 @@ export default function usePool() {
   const request = useEndedOrders(view, ended);
   return {
     view,
+    viewKey,
     ended,
     now,
     counts,
