@@ -91,7 +91,9 @@ test('acceptance 3: of two drafts the invalid one shows its message, and can be 
   expect(await descriptionsOn(people.field)).toEqual(['正常的']);
   await expect(shownPart(page, 'sync-pill')).toContainText(t('vocabulary.syncState.error'));
   await page.goto('/drafts');
-  await expect(page.getByTestId('draft-card')).toContainText('填写的内容不完整或有误');
+  await expect(page.getByTestId('draft-card')).toContainText(
+    '填写的内容不完整或有误。 问题描述：内容格式不正确。',
+  );
   await expectAccessible(page);
 
   await button(page, t('drafts.correct')).click();

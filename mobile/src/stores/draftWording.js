@@ -28,6 +28,14 @@ export function wordUnseenEvent(event) {
   });
 }
 
+/** Prefixes `message` with the label of the order field that `path` names, if it names one. */
+function formatFieldError([path, message]) {
+  const { t } = getI18n();
+  const labels = t('vocabulary.orderField');
+  const name = path.split('.').find((segment) => Object.hasOwn(labels, segment));
+  return name ? t('drafts.fieldError', { field: labels[name], message }) : message;
+}
+
 /** Why an item is in error. */
 export function wordItemFailure(failure) {
   const { t, describeFailure } = getI18n();
@@ -35,5 +43,5 @@ export function wordItemFailure(failure) {
     return t(`failures.${failure.status === 413 ? 'too_large' : 'stopped'}_on_the_way`, failure);
   }
   const { message, fields } = describeFailure(failure);
-  return [message, ...new Set(Object.values(fields))].join(' ');
+  return [message, ...new Set(Object.entries(fields).map(formatFieldError))].join('\n');
 }

@@ -1,8 +1,6 @@
-import { useI18n } from '../../i18n';
 import CalendarField from './CalendarField';
 
-/** `value` is `YYYY-MM-DD` or null. */
+/** `value` is `YYYY-MM-DD` or null. It is shown as it is, which is unambiguous in both languages. */
 export default function DayField({ value, ...props }) {
-  const { formatDay } = useI18n();
-  return <CalendarField value={value} text={value && formatDay(value)} {...props} />;
+  return <CalendarField value={value} text={value} {...props} />;
 }

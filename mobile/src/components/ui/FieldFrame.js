@@ -10,16 +10,18 @@ export default function FieldFrame({ label, optional = false, hint, error, corne
   return (
     <View style={styles.frame}>
       {label ? (
-        <Row wrap style={styles.labelRow}>
-          <Text color="textQuiet" strong>
-            {label}
-          </Text>
-          {optional && (
-            <Text variant="note" color="caption">
-              {t('common.optional')}
+        <Row>
+          <Row fill wrap style={styles.labelRow}>
+            <Text color="textQuiet" strong>
+              {label}
             </Text>
-          )}
-          {corner && <View style={styles.corner}>{corner}</View>}
+            {optional && (
+              <Text variant="note" color="caption">
+                {t('common.optional')}
+              </Text>
+            )}
+          </Row>
+          {corner && <View>{corner}</View>}
         </Row>
       ) : null}
       {children}
@@ -40,5 +42,4 @@ export default function FieldFrame({ label, optional = false, hint, error, corne
 const styles = StyleSheet.create({
   frame: { gap: 6 },
   labelRow: { rowGap: 0 },
-  corner: { marginLeft: 'auto' },
 });

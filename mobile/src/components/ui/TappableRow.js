@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { height, radius, space } from '../../theme';
+import { hasLargeText } from '../hasLargeText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** A whole line that can be tapped: an icon, a label over its hint and `children`, and marks at either end. */
+/**
+ * A full-width control: `label` over `hint` and `children`, between `leading` and `trailing`. Large
+ * text omits `icon` to gain width.
+ */
 export default function TappableRow({
   icon,
   label,
@@ -22,7 +26,7 @@ export default function TappableRow({
   return (
     <Tappable style={[styles.row, hint && styles.unfaded, style]} {...props}>
       {leading}
-      {icon && <Icon name={icon} color={ink} />}
+      {icon && !hasLargeText() && <Icon name={icon} color={ink} />}
       <View style={styles.words}>
         <Text variant="entry" color={ink}>
           {label}
