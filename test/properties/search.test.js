@@ -82,6 +82,24 @@ describe('finding a property', () => {
     }
   });
 
+  test('a numeral finds its digits once the next character is typed', async () => {
+    const catalogue = await catalogueOf(['望湖2期']);
+    expect(searchCatalogue(catalogue, '二')).toEqual([]);
+    expect(namesOf(searchCatalogue(catalogue, '二期'))).toEqual(['望湖2期']);
+  });
+
+  test('the matches of a query do not depend on the previous query', () => {
+    const fragment = fc.constantFrom(...' hlybdk12二十期区(-', 'yun', 'qi', 'ang', ' b', '地块');
+    const query = fc.array(fragment, { maxLength: 5 }).map((fragments) => fragments.join(''));
+    function assertEveryPrefix(text) {
+      for (let length = 1; length <= text.length; length += 1) {
+        const prefix = text.slice(0, length);
+        expect(searchCatalogue(hard, prefix)).toEqual(searchCatalogue([...hard], prefix));
+      }
+    }
+    fc.assert(fc.property(query, assertEveryPrefix), { seed: 5, numRuns: 1000 });
+  });
+
   test('a name that can be spelled in countless ways is still searched to the end', async () => {
     const catalogue = await catalogueOf(['啊安'.repeat(50), '-'.repeat(100)]);
     expect(searchCatalogue(catalogue, `${'a'.repeat(90)}x`)).toEqual([]);

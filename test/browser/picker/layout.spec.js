@@ -75,3 +75,11 @@ for (const [fault, selector, rules, complaint] of FAULTS) {
     expect((await surveyList(page)).problems).toContainEqual(expect.stringMatching(complaint));
   });
 }
+
+test('the measuring catches a name under the tick', async ({ page, holder }) => {
+  await signIn(page, holder);
+  await choose(page, LONGEST.code);
+  await page.addStyleTag({ content: `${ROW} { padding-right: 0 !important; }` });
+  await openPicker(page);
+  expect((await surveyList(page)).problems).toEqual([`${LONGEST.code}: under the tick`]);
+});

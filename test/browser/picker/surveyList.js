@@ -31,7 +31,8 @@ async function scrollAndMeasure(list) {
     if (!name) return;
     const [code] = name.nextElementSibling.textContent.split(' ');
     const fault = (what) => problems.add(`${code}: ${what}`);
-    const [own, around, tick] = [name, row, row.children[1]].map((node) => node && boxOf(node));
+    const icon = row.querySelector('[aria-hidden]');
+    const [own, around, tick] = [name, row, icon].map((node) => node && boxOf(node));
     for (const box of characterBoxes(name)) {
       const middle = (box.top + box.bottom) / 2;
       if (box.width === 0 || !spans(own, box) || middle > own.bottom) fault('cut off');

@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useOpenCounts } from '../../stores/propertyStore';
 import { space } from '../../theme';
-import { CardList, Text } from '../ui';
+import { CardList, Text, useIsInitialRender } from '../ui';
 import PropertyRow from './PropertyRow';
 
 // Rows hold no state. Keyed by place, the best match stays first for a screen reader and Tab too.
@@ -11,9 +11,19 @@ const placeOf = (_row, index) => String(index);
 
 const FROM_THE_TOP = { disabled: true };
 
+/** Enough to fill a tall screen. FlashList computes a layout for every row before it draws any. */
+const INITIAL_ROW_COUNT = 30;
+
+const DRAW_DISTANCE = 150;
+
 /** Each of `rows` has a `property`, and may have a `heading` and the runs that a search matched. */
-export default function PropertyList({ rows, chosenIds, several, onPress, ...list }) {
+export default function PropertyList({ rows, chosenIds, several, onPress, onScroll, ...list }) {
   const openCounts = useOpenCounts();
+  const isInitialRender = useIsInitialRender();
+
+  // Until the list is touched or scrolled, a keystroke renders the visible rows only.
+  const [drawDistance, setDrawDistance] = useState(0);
+  const renderOffscreenRows = () => setDrawDistance(DRAW_DISTANCE);
 
   const renderRow = useCallback(
     ({ item: row }) => (
@@ -30,7 +40,9 @@ export default function PropertyList({ rows, chosenIds, several, onPress, ...lis
           </Text>
         )}
         <PropertyRow
-          row={row}
+          property={row.property}
+          nameRuns={row.nameRuns}
+          codeRuns={row.codeRuns}
           openCount={openCounts.get(row.property.id)}
           chosen={chosenIds.has(row.property.id)}
           several={several}
@@ -44,11 +56,16 @@ export default function PropertyList({ rows, chosenIds, several, onPress, ...lis
   return (
     <CardList
       testID="property-list"
-      data={rows}
+      data={isInitialRender ? rows.slice(0, INITIAL_ROW_COUNT) : rows}
       renderItem={renderRow}
       keyExtractor={placeOf}
       maintainVisibleContentPosition={FROM_THE_TOP}
-      drawDistance={150}
+      drawDistance={drawDistance}
+      onTouchStart={renderOffscreenRows}
+      onScroll={() => {
+        renderOffscreenRows();
+        onScroll();
+      }}
       {...list}
     />
   );

@@ -1,4 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { useI18n } from '../../i18n';
 import { radius, space, useStyles } from '../../theme';
@@ -6,18 +8,21 @@ import { Icon, Tappable, Text } from '../ui';
 import { cardSurface } from '../ui/Card';
 import Highlighted from './Highlighted';
 
+const TICK_SIZE = 22;
+
 /**
- * One choice, as tall as its name needs. The name stretches across its column, since some Android
- * phones drop the end of a text whose box only just fits. The tick has a column of its own.
+ * One choice, as tall as its name needs. The name stretches across the row, since some Android
+ * phones drop the end of a text whose box only just fits. The tick lies in the row's padding.
  */
-export default function PropertyRow({ row, openCount, chosen, several, onPress }) {
+function PropertyRow({ property, nameRuns, codeRuns, openCount, chosen, several, onPress }) {
   const { t } = useI18n();
   const styles = useStyles(themedStyles);
-  const { id, name, code } = row.property;
+  const { id, name, code } = property;
   const open =
     openCount > 0
       ? t('properties.open', { count: openCount })
       : openCount === 0 && t('properties.noneOpen');
+  const hasTick = chosen || several;
 
   return (
     <Tappable
@@ -26,21 +31,19 @@ export default function PropertyRow({ row, openCount, chosen, several, onPress }
       aria-checked={chosen}
       label={[name, code, open].filter(Boolean).join(', ')}
       onPress={() => onPress(id)}
-      style={[styles.row, chosen && styles.chosen]}
+      style={[styles.row, hasTick && styles.withTick, chosen && styles.chosen]}
     >
-      <View style={styles.words}>
-        <Text testID={id ? 'property-name' : undefined} variant="lead" textBreakStrategy="simple">
-          <Highlighted text={name} runs={row.nameRuns} />
-        </Text>
-        <Text variant="note" color="textQuiet">
-          {code && <Highlighted text={code} runs={row.codeRuns} />}
-          {code && open ? ` · ${open}` : open}
-        </Text>
-      </View>
-      {(chosen || several) && (
+      <Text testID={id ? 'property-name' : undefined} variant="lead" textBreakStrategy="simple">
+        <Highlighted text={name} runs={nameRuns} />
+      </Text>
+      <Text variant="note" color="textQuiet">
+        {code && <Highlighted text={code} runs={codeRuns} />}
+        {code && open ? ` · ${open}` : open}
+      </Text>
+      {hasTick && (
         <Icon
           name={tickOf({ chosen, several })}
-          size={22}
+          size={TICK_SIZE}
           color={chosen ? 'active' : 'outline'}
           style={styles.tick}
         />
@@ -48,6 +51,16 @@ export default function PropertyRow({ row, openCount, chosen, several, onPress }
     </Tappable>
   );
 }
+
+/** Each search creates new runs, so they are compared by value. */
+const serializeRuns = ({ nameRuns, codeRuns, ...props }) => ({
+  ...props,
+  runs: JSON.stringify([nameRuns, codeRuns]),
+});
+
+const arePropsEqual = (previous, next) => shallow(serializeRuns(previous), serializeRuns(next));
+
+export default memo(PropertyRow, arePropsEqual);
 
 function tickOf({ chosen, several }) {
   if (!several) return 'check';
@@ -58,14 +71,12 @@ const themedStyles = ({ colors, tones }) =>
   StyleSheet.create({
     row: {
       ...cardSurface(colors),
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.sm,
+      gap: 2,
       padding: space.md,
       borderRadius: radius.control,
     },
     chosen: { backgroundColor: tones.active.tint, borderColor: colors.accent },
-    words: { flex: 1, gap: 2 },
+    withTick: { paddingRight: space.sm + TICK_SIZE + space.md },
     // At the top, where it is in view even when the row is taller than the screen.
-    tick: { alignSelf: 'flex-start', marginTop: space.sm },
+    tick: { position: 'absolute', top: space.md + space.sm, right: space.md },
   });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
@@ -9,30 +9,34 @@ import useBusyPress from './useBusyPress';
 
 const idOf = (item) => item.id;
 
+// By default FlashList mounts two rows, measures them, and repeats until the viewport is full.
+// A batch never exceeds the rows that it estimates to be visible.
+const OVERRIDE_PROPS = { ...LIST_SCROLL_VIEW_PROPS, initialDrawBatchSize: 20 };
+
+const PaddedCell = (props) => <Column padded {...props} />;
+
 /**
  * A virtualised list with the page's margins, for a `Screen` or `Panel` that does not scroll.
  * `header` runs from edge to edge and scrolls away. Other props go to the `FlashList`.
  */
-export default function CardList({ renderItem, header, empty, footer, onRefresh, ...props }) {
+export default function CardList({ header, empty, footer, onRefresh, ...props }) {
   const [refreshing, refresh] = useBusyPress(onRefresh);
-  const renderPadded = useCallback(
-    (row) => <Column padded>{renderItem(row)}</Column>,
-    [renderItem],
+  const footerElement = useMemo(
+    () => <View style={styles.end}>{footer ? <Column padded>{footer}</Column> : null}</View>,
+    [footer],
   );
 
   return (
     <FlashList
-      renderItem={renderPadded}
+      CellRendererComponent={PaddedCell}
       keyExtractor={idOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty ? <Column padded>{empty}</Column> : null}
-      ListFooterComponent={
-        <View style={styles.end}>{footer ? <Column padded>{footer}</Column> : null}</View>
-      }
+      ListFooterComponent={footerElement}
       refreshing={refreshing}
       onRefresh={onRefresh && refresh}
       keyboardShouldPersistTaps="handled"
-      overrideProps={LIST_SCROLL_VIEW_PROPS}
+      overrideProps={OVERRIDE_PROPS}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import dismissKeyboard from './dismissKeyboard';
 import OverlayWindow from './OverlayWindow';
 import { OutsideScrollArea } from './ScrollArea';
 import ToastHost from './ToastHost';
+import useIsInitialRender from './useIsInitialRender';
 import useIsUncovered from './useIsUncovered';
 
 /** Draws over the whole app while its own screen is in front. Back and Escape call `onClose`. */
@@ -18,7 +19,12 @@ export default function Overlay({ visible = true, label, onClose, children }) {
   return (
     <OverlayWindow label={label} onClose={onClose}>
       <OutsideScrollArea>{children}</OutsideScrollArea>
-      <ToastHost />
+      <DeferredToastHost />
     </OverlayWindow>
   );
+}
+
+/** A toast host is slow to mount and usually empty, so the overlay's first frame omits it. */
+function DeferredToastHost() {
+  return useIsInitialRender() ? null : <ToastHost />;
 }

@@ -50,5 +50,6 @@ export { default as ValueRow } from './ValueRow';
 export { default as ScrollArea, useReveal } from './ScrollArea';
 export { hideToast, showFailure, showToast } from './showToast';
 export { default as useBackPress } from './useBackPress';
+export { default as useIsInitialRender } from './useIsInitialRender';
 export { default as useSafePadding } from './useSafePadding';
 export { DOUBLE_TAP_MS } from './useBusyPress';

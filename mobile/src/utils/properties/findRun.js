@@ -1,8 +1,8 @@
 /**
- * The first run of glyphs, `{ start, end }`, whose spellings of the given `way` add up to `word`.
- * The word may stop part way through its last spelling, as it does while somebody types.
+ * The first run of glyphs from `fromIndex`, `{ start, end }`, whose spellings of the given `way` add
+ * up to `word`. The word may stop part way through its last spelling, as it does during typing.
  */
-export function findRun(glyphs, word, way) {
+export function findRun(glyphs, word, way, fromIndex = 0) {
   // Without this record, a name that repeats one character would take exponential time.
   let deadEnds = null;
 
@@ -25,7 +25,7 @@ export function findRun(glyphs, word, way) {
     return 0;
   }
 
-  for (let start = 0; start < glyphs.length; start += 1) {
+  for (let start = fromIndex; start < glyphs.length; start += 1) {
     const end = endFrom(start, 0);
     if (end) return { start, end };
   }

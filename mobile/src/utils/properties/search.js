@@ -32,7 +32,7 @@ function matchName({ glyphs, name, letters }, word) {
   const best = { cost: costOf('anyhow', loose), nameRuns: [loose], codeRuns: NO_RUNS };
   for (const way of hasLettersOf(name, word) ? STRICT_WAYS : PINYIN_WAYS) {
     // No strict match can start before the loose one.
-    const run = costOf(way, loose) < best.cost && findRun(glyphs, word, way);
+    const run = costOf(way, loose) < best.cost && findRun(glyphs, word, way, loose.start);
     if (!run || costOf(way, run) >= best.cost) continue;
     best.cost = costOf(way, run);
     best.nameRuns = [run];
@@ -72,6 +72,19 @@ function matchEveryWord(entry, words) {
 
 const toWord = (text) => ({ text, inDigits: withDigits(text) });
 
+/** For each catalogue, its last `normalizedQuery` and the `entries` that matched it. */
+const lastSearches = new WeakMap();
+
+/**
+ * The entries that can match `normalizedQuery`. A query that extends the last one matches a subset
+ * of its entries, unless it has a numeral: 二期 matches 2期, which 二 does not.
+ */
+function getCandidates(catalogue, normalizedQuery, hasNumeral) {
+  const lastSearch = lastSearches.get(catalogue);
+  const extendsLastQuery = lastSearch && normalizedQuery.startsWith(lastSearch.normalizedQuery);
+  return extendsLastQuery && !hasNumeral ? lastSearch.entries : catalogue;
+}
+
 /**
  * The matches of a query, best first, or null if it asks for nothing. Each is `{ property,
  * nameRuns, codeRuns }`, where a run is the `start` and `end` of matched characters.
@@ -85,15 +98,19 @@ export function searchCatalogue(catalogue, query) {
   if (texts.length === 0) return null;
   const phrase = toWord(texts.join(''));
   const words = [...new Set(texts)].map(toWord);
+  const normalizedQuery = texts.join(' ');
 
+  const entries = [];
   const matches = [];
-  for (const entry of catalogue) {
+  for (const entry of getCandidates(catalogue, normalizedQuery, phrase.inDigits !== phrase.text)) {
     const match = matchWord(entry, phrase) ?? (texts.length > 1 && matchEveryWord(entry, words));
     if (!match) continue;
     const { property, name } = entry;
     const { nameRuns, codeRuns } = match;
     const cost = name !== phrase.text ? match.cost : property.name === typed ? EXACT : WHOLE;
+    entries.push(entry);
     matches.push({ property, nameRuns, codeRuns, cost, length: name.length });
   }
+  lastSearches.set(catalogue, { normalizedQuery, entries });
   return matches.sort((a, b) => a.cost - b.cost || a.length - b.length);
 }
