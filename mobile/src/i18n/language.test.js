@@ -19,7 +19,7 @@ test.each(['$&', '$1 $$', '%{label}', '{{label}}', '_#$#_'])('a user’s %s stay
 
 test('one value is never filled into another', () => {
   expect(language('en').t('common.time.day', { date: '%{month}', month: 'Jan' })).toBe(
-    '%{month} Jan',
+    '%{month}\u00a0Jan',
   );
 });
 

@@ -1,3 +1,5 @@
+import { ORDER_WORDS } from '@lanetend/rules';
+
 import { getI18n } from '../i18n';
 
 /** An action in a few words: an event's, or a queued one's. */
@@ -30,8 +32,8 @@ export function wordUnseenEvent(event) {
 
 /** Prefixes `message` with the label of the order field that `path` names, if it names one. */
 function formatFieldError([path, message]) {
-  const { t } = getI18n();
-  const labels = t('vocabulary.orderField');
+  const { t, locale } = getI18n();
+  const labels = ORDER_WORDS[locale].orderField;
   const name = path.split('.').find((segment) => Object.hasOwn(labels, segment));
   return name ? t('drafts.fieldError', { field: labels[name], message }) : message;
 }
