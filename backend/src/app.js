@@ -7,13 +7,9 @@ import { NOTIFY_PATH } from './modules/payments/bank/bank-gateway.js';
 import { readNotificationBody } from './modules/payments/controllers/notification-body.js';
 import { HttpAdapter } from './shared/http/http-adapter.js';
 import { InputPipe } from './shared/http/input.pipe.js';
-import {
-  compressReplies,
-  neverCache,
-  parseJson,
-  securityHeaders,
-} from './shared/http/middleware.js';
+import { compressReplies, neverCache, securityHeaders } from './shared/http/middleware.js';
 import { serveOpenApi } from './shared/http/openapi.js';
+import { parseJson } from './shared/http/parse-json.js';
 import { RefusalFilter } from './shared/http/refusal.filter.js';
 import { UploadSizeGuard } from './shared/http/uploads.js';
 import { serveViewer } from './shared/http/viewer.js';
@@ -38,7 +34,7 @@ export async function createApp({ settings, database, logger, overrides }) {
   app.set('etag', false);
   app.use(securityHeaders(), compressReplies());
   app.use(NOTIFY_PATH, readNotificationBody());
-  app.use('/api', logRequests(logger), neverCache, parseJson());
+  app.use('/api', logRequests(logger), neverCache, parseJson);
   app.use('/viewer', serveViewer());
   app.use(serveWebApp());
 

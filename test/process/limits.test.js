@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
@@ -69,6 +69,20 @@ describe.each([
     const pieces = [FILE_PART, ...MORE_THAN_THE_HEAP];
     expect(await replyTo(path, { 'Content-Type': type }, pieces)).toEqual(tooLarge(limit));
   });
+});
+
+test('JSON without a Content-Length is refused before its end', async () => {
+  const unendedBody = new PassThrough();
+  unendedBody.write(Buffer.alloc(LIMITS.jsonBytes + 1, ' '));
+  const reply = await replyTo('/orders', { 'Content-Type': 'application/json' }, unendedBody);
+  expect(reply).toEqual(tooLarge('256 KB'));
+});
+
+test('JSON without a Content-Length may be as large as the limit', async () => {
+  const body = Buffer.alloc(LIMITS.jsonBytes, ' ');
+  body.write(JSON.stringify({ account: admin.account, password: admin.password }));
+  const reply = await replyTo('/auth/login', { 'Content-Type': 'application/json' }, [body]);
+  expect(reply.user.id).toBe(admin.id);
 });
 
 test('JSON is measured as it unpacks', async () => {

@@ -1,10 +1,5 @@
-import { LIMITS } from '@lanetend/rules';
-import { HttpStatus } from '@nestjs/common';
 import compression from 'compression';
-import express from 'express';
 import helmet from 'helmet';
-
-import { tooLarge } from './uploads.js';
 
 const OWN_OR_LOCAL = ["'self'", 'blob:', 'data:'];
 
@@ -36,20 +31,3 @@ export function neverCache(_request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   next();
 }
-
-/** The parser would refuse it too, but only after all of it had arrived. */
-function refuseAnnouncedExcess(request, _response, next) {
-  const isTooLarge = request.get('Content-Length') > LIMITS.jsonBytes && request.is('json');
-  next(isTooLarge && !request.complete ? tooLarge(LIMITS.jsonBytes) : undefined);
-}
-
-/** Unreadable JSON becomes a body that no schema takes, so that the sign-in is checked first. */
-export const parseJson = () => [
-  refuseAnnouncedExcess,
-  express.json({ limit: LIMITS.jsonBytes }),
-  (error, request, _response, next) => {
-    if (error.status === HttpStatus.PAYLOAD_TOO_LARGE) return next(error);
-    request.body = null;
-    return next();
-  },
-];
