@@ -7,6 +7,8 @@ const LOCALES = { zh: 'zh-CN', en: 'en-GB' };
 const SCREENS = {
   390: { viewport: { width: 390, height: 844 } },
   320: { viewport: { width: 320, height: 640 } },
+  // Just under the text scale of 1.5, from which the app changes to its large-text layouts.
+  medium: { viewport: { width: 320, height: 844 }, textSize: 143.75 },
   large: { viewport: { width: 320, height: 844 }, textSize: 200 },
   1280: { viewport: { width: 1280, height: 844 } },
 };

@@ -11,15 +11,15 @@ function findOverflowingTexts(texts) {
     .map((text) => text.textContent);
 }
 
-/** Runs in the page: the amounts and English words that a line break splits. */
+/** Runs in the page: the amounts, percentages and English words that a line break splits. */
 function findSplitTokens(texts) {
-  const AMOUNT_OR_WORD = /¥[\d,.]+|\b[a-z]{2,14}\b/gi;
+  const TOKEN = /¥[\d,.]+|[\d.]+%|\b[a-z]{2,14}\b/gi;
   const splitTokens = [];
   for (const text of texts) {
     const nodes = document.createTreeWalker(text, NodeFilter.SHOW_TEXT);
     while (nodes.nextNode()) {
       const node = nodes.currentNode;
-      for (const { 0: token, index } of node.data.matchAll(AMOUNT_OR_WORD)) {
+      for (const { 0: token, index } of node.data.matchAll(TOKEN)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + token.length);

@@ -4,15 +4,20 @@ import { space, textScale } from '../../theme';
 import Card from './Card';
 import Text from './Text';
 
-const ONE_COLUMN_FROM_SCALE = 1.6;
+/** The width of a figure such as `88.8%`, at a text scale of 1. */
+const FIGURE_WIDTH = 96;
+const CARD_PADDING_WIDTH = 34;
 
-/** Figures in two columns. `items`: `{ label, value, color?, onPress? }`; no value shows a dash. */
+/**
+ * Figures in two columns, or one where two do not fit. `items`: `{ label, value, color?, onPress? }`;
+ * no value shows a dash.
+ */
 export default function CountCards({ items }) {
-  const share = textScale() < ONE_COLUMN_FROM_SCALE ? styles.half : styles.whole;
+  const cardStyle = [styles.card, { flexBasis: FIGURE_WIDTH * textScale() + CARD_PADDING_WIDTH }];
   return (
     <View style={styles.grid}>
       {items.map(({ label, value, color, onPress, testID }) => (
-        <Card key={label} accessible onPress={onPress} testID={testID} style={share}>
+        <Card key={label} accessible onPress={onPress} testID={testID} style={cardStyle}>
           <View>
             <Text variant="figure" color={color}>
               {value ?? '–'}
@@ -29,6 +34,5 @@ export default function CountCards({ items }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: '40%' },
-  whole: { flexBasis: '100%' },
+  card: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });
