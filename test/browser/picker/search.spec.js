@@ -74,6 +74,17 @@ test.describe('after scrolling', () => {
   });
 });
 
+test('keyboard focus in the list renders the rows below the viewport', async ({ page, holder }) => {
+  await signIn(page, holder);
+  await openPicker(page);
+  await expect(page.getByTestId('property-all')).toBeVisible();
+
+  const rows = page.getByTestId('property-row');
+  const visibleRowCount = await rows.count();
+  await rows.first().focus();
+  await expect(rows.nth(visibleRowCount)).toBeAttached();
+});
+
 test("an input method's unfinished text leaves the list as it is", async ({ page, holder, t }) => {
   await signIn(page, holder);
   await openPicker(page);

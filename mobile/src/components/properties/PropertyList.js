@@ -21,7 +21,7 @@ export default function PropertyList({ rows, chosenIds, several, onPress, onScro
   const openCounts = useOpenCounts();
   const isInitialRender = useIsInitialRender();
 
-  // Until the list is touched or scrolled, a keystroke renders the visible rows only.
+  // Until the list is touched, focused or scrolled, a keystroke renders the visible rows only.
   const [drawDistance, setDrawDistance] = useState(0);
   const renderOffscreenRows = () => setDrawDistance(DRAW_DISTANCE);
 
@@ -62,6 +62,7 @@ export default function PropertyList({ rows, chosenIds, several, onPress, onScro
       maintainVisibleContentPosition={FROM_THE_TOP}
       drawDistance={drawDistance}
       onTouchStart={renderOffscreenRows}
+      onFocus={renderOffscreenRows}
       onScroll={() => {
         renderOffscreenRows();
         onScroll();
