@@ -100,3 +100,13 @@ test('a covered screen is hidden but keeps its layout, so that a list keeps its 
   await expect(profile).toBeHidden();
   expect(await heightOfProfile()).toBe(height);
 });
+
+test('a control of a covered screen cannot take the focus', async ({ page, people, t }) => {
+  await signIn(page, people.field, '/more');
+  await button(page, t('account.changePassword.title')).click();
+  await expect(page).toHaveURL('/password');
+
+  await page.getByTestId('tab-Todo').focus();
+
+  await expect(page.getByTestId('tab-Todo')).not.toBeFocused();
+});

@@ -10,7 +10,15 @@ export const typeface = (fontFamily, fontWeight) => ({
 /** Follows the browser's font size setting. */
 export const textLength = (points) => `${points / DEFAULT_FONT_SIZE}rem`;
 
-export const textScale = () =>
+const readTextScale = () =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+
+// Reading forces a style recalculation. The setting changes only while the page has no focus.
+let cachedTextScale = readTextScale();
+window.addEventListener('focus', () => {
+  cachedTextScale = readTextScale();
+});
+
+export const textScale = () => cachedTextScale;
 
 export const scaledLength = (length) => length;

@@ -12,10 +12,14 @@ import RowAction from './RowAction';
 import RowAtDesk from './RowAtDesk';
 import RowInHand from './RowInHand';
 
-const placeOf = ({ location, customerUnit, customerName }) =>
+const WORD_JOINER = '\u2060';
+
+/** The word joiner keeps a unit such as `3-1202` from wrapping at its hyphen. */
+const formatPlace = ({ location, customerUnit, customerName }) =>
   [location, !location.includes(customerUnit) && customerUnit, customerName]
     .filter(Boolean)
-    .join(' · ');
+    .join(' · ')
+    .replace(/\b-(?=\d)/g, `-${WORD_JOINER}`);
 
 /**
  * An order in a list. Its handlers are given the order, and with `onDispatch` it has its one button.
@@ -37,6 +41,7 @@ function OrderRow({
   const styles = useStyles(themedStyles);
   const isCheckbox = checked !== undefined;
   const Layout = atDesk ? RowAtDesk : RowInHand;
+  const pillsStyle = [styles.pills, atDesk && styles.alignedRight];
 
   return (
     <View
@@ -64,13 +69,13 @@ function OrderRow({
         name={[order.number, t(`vocabulary.trade.${order.type}`)].filter(Boolean).join(' · ')}
         description={order.description}
         pills={
-          <View style={styles.pills}>
-            <OrderFlags order={order} style={styles.pills} />
+          <View style={pillsStyle}>
+            <OrderFlags order={order} style={pillsStyle} />
             <OrderStatus order={order} />
           </View>
         }
         property={showProperty && <PropertyLine id={order.propertyId} />}
-        place={<FactLine icon="map-marker-outline">{placeOf(order)}</FactLine>}
+        place={<FactLine icon="map-marker-outline">{formatPlace(order)}</FactLine>}
         when={<WhenLine order={order} now={now} />}
         holder={<HolderLines order={order} now={now} named={showAssignee} />}
         action={
@@ -91,4 +96,5 @@ const themedStyles = ({ colors, tones }) =>
     conflict: { borderColor: tones.warning.solid },
     error: { borderColor: tones.danger.solid },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, maxWidth: '100%' },
+    alignedRight: { justifyContent: 'flex-end' },
   });

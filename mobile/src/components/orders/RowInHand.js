@@ -1,11 +1,14 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { radius, space } from '../../theme';
+import { radius, space, textScale } from '../../theme';
 import { hasLargeText } from '../hasLargeText';
 import { Tappable, Text } from '../ui';
 
 /** The rest of a long description is on the order's page. */
 const DESCRIPTION_LINES = { usual: 2, large: 4 };
+
+/** At the normal text size. A button that would leave the facts less width wraps under them. */
+const MIN_FACTS_WIDTH = 170;
 
 /** Lays out the parts of an `OrderRow` as a card for a phone. */
 export default function RowInHand({ taps, state, ...parts }) {
@@ -15,7 +18,11 @@ export default function RowInHand({ taps, state, ...parts }) {
       <Tappable style={styles.top} {...taps} {...state}>
         <View style={styles.head}>
           {parts.tick}
-          <Text variant="overline" color="caption" style={styles.name}>
+          <Text
+            variant="overline"
+            color="caption"
+            style={[styles.name, parts.tick && styles.nameBesideTick]}
+          >
             {parts.name}
           </Text>
           {parts.pills}
@@ -30,7 +37,7 @@ export default function RowInHand({ taps, state, ...parts }) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          style={[styles.facts, factsRoom[size]]}
+          style={[styles.facts, { flexBasis: MIN_FACTS_WIDTH * textScale() }]}
           {...taps}
         >
           {parts.place}
@@ -45,8 +52,6 @@ export default function RowInHand({ taps, state, ...parts }) {
   );
 }
 
-const factsRoom = StyleSheet.create({ usual: { flexBasis: '52%' }, large: { flexBasis: '100%' } });
-
 const styles = StyleSheet.create({
   top: {
     gap: space.xs,
@@ -57,6 +62,7 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   name: { flexGrow: 1, letterSpacing: 0.4 },
+  nameBesideTick: { maxWidth: '88%' },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -66,6 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },
-  facts: { flexGrow: 1, alignSelf: 'stretch', gap: space.xs },
+  facts: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', gap: space.xs },
   progress: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
 });

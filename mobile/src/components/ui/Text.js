@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { useI18n } from '../../i18n';
@@ -5,7 +6,7 @@ import { typography, useStyles } from '../../theme';
 import { textColorStyles } from './textColorStyles';
 
 /** `variant` names a step of the type scale, and `color` a colour or a tone of the theme. */
-export default function Text({
+function Text({
   variant = 'prose',
   color = 'text',
   strong = false,
@@ -30,6 +31,8 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);
 
 function Overline({ style, ...props }) {
   const { locale } = useI18n();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import StaffPanel from '../../../components/staff/StaffPanel';
 import { SelectField } from '../../../components/ui';
@@ -6,10 +6,10 @@ import { useI18n } from '../../../i18n';
 import { choosePoolView } from '../../../stores/poolStore';
 import { useStaffMember, workloadAt } from '../../../stores/staffStore';
 
-export default function AssigneeFilter({ view }) {
+function AssigneeFilter({ assigneeId, propertyId }) {
   const { t } = useI18n();
   const [people, setPeople] = useState(null);
-  const assignee = useStaffMember(view.assigneeId);
+  const assignee = useStaffMember(assigneeId);
   const label = t('vocabulary.orderField.assignee');
 
   function choose({ id }) {
@@ -21,9 +21,9 @@ export default function AssigneeFilter({ view }) {
     <>
       <SelectField
         label={label}
-        text={view.assigneeId && (assignee?.name ?? t('pool.filter.formerStaff'))}
+        text={assigneeId && (assignee?.name ?? t('pool.filter.formerStaff'))}
         placeholder={t('pool.filter.anyone')}
-        onPress={() => setPeople(workloadAt(view.propertyId).people)}
+        onPress={() => setPeople(workloadAt(propertyId).people)}
         onClear={() => choosePoolView({ assigneeId: null })}
       />
       {people && (
@@ -37,3 +37,5 @@ export default function AssigneeFilter({ view }) {
     </>
   );
 }
+
+export default memo(AssigneeFilter);

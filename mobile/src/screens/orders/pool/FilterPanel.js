@@ -1,31 +1,19 @@
-import { ORDER_TYPES, PRIORITIES } from '@lanetend/rules';
 import { StyleSheet } from 'react-native';
 
-import useDesk from '../../../components/useDesk';
 import PropertyField from '../../../components/properties/PropertyField';
 import ExportButton from '../../../components/report/ExportButton';
-import { Button, ChipGroup, FieldFrame, Panel, Row } from '../../../components/ui';
+import { Button, Panel, Row } from '../../../components/ui';
+import useDesk from '../../../components/useDesk';
 import { useI18n } from '../../../i18n';
-import { choosePoolView, clearPoolFilters } from '../../../stores/poolStore';
+import { clearPoolFilters } from '../../../stores/poolStore';
 import { chooseProperty, useProperties } from '../../../stores/propertyStore';
 import { countFilters, toOrdersQuery } from '../../../utils/poolFilters';
 import AssigneeFilter from './AssigneeFilter';
-import { FLAG_LABELS, FLAGS, flagsOn } from './flagFilters';
-
-const chooseFlags = (chosen) =>
-  choosePoolView(Object.fromEntries(FLAGS.map((flag) => [flag, chosen.includes(flag)])));
-
-function Several(chips) {
-  return (
-    <FieldFrame label={chips.label}>
-      <ChipGroup multiple {...chips} />
-    </FieldFrame>
-  );
-}
+import { FlagFilter, ListFilter } from './ChipFilters';
 
 /** Each choice holds at once, and the button counts what is left, where the phone can know that. */
 export default function FilterPanel({ view, count, onClose }) {
-  const { t, optionsOf } = useI18n();
+  const { t } = useI18n();
   const properties = useProperties();
   const atDesk = useDesk();
 
@@ -51,25 +39,10 @@ export default function FilterPanel({ view, count, onClose }) {
         </Row>
       }
     >
-      <Several
-        label={t('vocabulary.orderField.type')}
-        options={optionsOf('vocabulary.trade', ORDER_TYPES)}
-        value={view.types}
-        onChange={(types) => choosePoolView({ types })}
-      />
-      <Several
-        label={t('vocabulary.orderField.priority')}
-        options={optionsOf('vocabulary.priority', PRIORITIES)}
-        value={view.priorities}
-        onChange={(priorities) => choosePoolView({ priorities })}
-      />
-      <Several
-        label={t('pool.filter.only')}
-        options={FLAGS.map((value) => ({ value, label: t(FLAG_LABELS[value]) }))}
-        value={flagsOn(view)}
-        onChange={chooseFlags}
-      />
-      <AssigneeFilter view={view} />
+      <ListFilter name="types" chosen={view.types} />
+      <ListFilter name="priorities" chosen={view.priorities} />
+      <FlagFilter overdue={view.overdue} onHold={view.onHold} raisedByMe={view.raisedByMe} />
+      <AssigneeFilter assigneeId={view.assigneeId} propertyId={view.propertyId} />
       {properties.length > 1 && (
         <PropertyField allowAll value={view.propertyId} onChange={chooseProperty} />
       )}

@@ -18,7 +18,7 @@ import WidePage from './WidePage';
 function PoolPage({ openId, onOpen, pane }) {
   const atDesk = useDesk();
   const pool = usePool();
-  const { view, viewKey, ended, now, counts, query, listProps } = pool;
+  const { view, ended, now, counts, query, listProps } = pool;
   const selection = useSelection();
   const [toDispatch, setToDispatch] = useState(null);
   const [batch, setBatch] = useState(null);
@@ -35,7 +35,6 @@ function PoolPage({ openId, onOpen, pane }) {
       <PoolRow
         order={item}
         index={index}
-        viewKey={viewKey}
         listRef={listRef}
         now={now}
         atDesk={atDesk}
@@ -47,7 +46,7 @@ function PoolPage({ openId, onOpen, pane }) {
         onDispatch={setToDispatch}
       />
     ),
-    [atDesk, listRef, maySelect, now, onOpen, openId, showProperty, ticked, toggle, viewKey],
+    [atDesk, listRef, maySelect, now, onOpen, openId, showProperty, ticked, toggle],
   );
 
   function concludeBatch(done) {

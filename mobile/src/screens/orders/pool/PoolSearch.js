@@ -1,6 +1,6 @@
 import { hasDuty, LIMITS } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, CountBadge, IconButton, Row, SearchField } from '../../../components/ui';
@@ -11,27 +11,29 @@ import { height } from '../../../theme';
 import { countFilters } from '../../../utils/poolFilters';
 import FilterPanel from './FilterPanel';
 
-/** The search field, with the ways to the filters and the workload. `count` is how many orders match. */
-export default function PoolSearch({ view, count, style }) {
+const SearchInput = memo(function SearchInput({ search }) {
+  const { t } = useI18n();
+  return (
+    <Column fill>
+      <SearchField
+        testID="pool-search"
+        label={t('pool.search')}
+        placeholder={t('pool.searchShort')}
+        value={search}
+        maxLength={LIMITS.search}
+        onFocus={preparePoolSearch}
+        onChange={searchPool}
+      />
+    </Column>
+  );
+});
+
+const SearchButtons = memo(function SearchButtons({ filterCount, onOpenFilters }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const user = useUser();
-  const [filtering, setFiltering] = useState(false);
-  const filterCount = countFilters(view);
-
   return (
-    <Row style={style}>
-      <Column fill>
-        <SearchField
-          testID="pool-search"
-          label={t('pool.search')}
-          placeholder={t('pool.searchShort')}
-          value={view.search}
-          maxLength={LIMITS.search}
-          onFocus={preparePoolSearch}
-          onChange={searchPool}
-        />
-      </Column>
+    <>
       <View>
         <IconButton
           testID="pool-filters"
@@ -40,7 +42,7 @@ export default function PoolSearch({ view, count, style }) {
           label={t(`pool.filter.${filterCount > 0 ? 'titleWithCount' : 'title'}`, {
             count: filterCount,
           })}
-          onPress={() => setFiltering(true)}
+          onPress={onOpenFilters}
           style={styles.button}
         />
         <CountBadge count={filterCount} style={styles.badge} />
@@ -53,6 +55,19 @@ export default function PoolSearch({ view, count, style }) {
           style={styles.button}
         />
       )}
+    </>
+  );
+});
+
+/** The search field, with the ways to the filters and the workload. `count` is how many orders match. */
+export default function PoolSearch({ view, count, style }) {
+  const [filtering, setFiltering] = useState(false);
+  const openFilters = useCallback(() => setFiltering(true), []);
+
+  return (
+    <Row style={style}>
+      <SearchInput search={view.search} />
+      <SearchButtons filterCount={countFilters(view)} onOpenFilters={openFilters} />
       {filtering && <FilterPanel view={view} count={count} onClose={() => setFiltering(false)} />}
     </Row>
   );

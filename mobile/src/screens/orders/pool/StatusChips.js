@@ -1,6 +1,6 @@
 import { ORDER_STATUSES } from '@lanetend/rules';
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
@@ -8,38 +8,44 @@ import { choosePoolView } from '../../../stores/poolStore';
 import { space } from '../../../theme';
 import useSideBySide from './useSideBySide';
 
-/** This much of the chips before the chosen one stays in view. */
-const LEAD_IN = 120;
+/** How much of the chips before the selected one stays in view, if that one still fits. */
+const MAX_LEADING_WIDTH = 120;
 
-const StatusChip = memo(function StatusChip({ value, selected, onPlace, ...chip }) {
+const StatusChip = memo(function StatusChip({ value, selected, onChipLayout, ...chip }) {
   return (
     <Chip
       role="radio"
       selected={selected}
       onPress={() => choosePoolView({ status: value })}
-      onLayout={({ nativeEvent }) => onPlace({ value, selected, left: nativeEvent.layout.x })}
+      onLayout={({ nativeEvent: { layout } }) => onChipLayout({ value, selected, layout })}
       {...chip}
     />
   );
 });
 
-const slideTo = (slider, left, animated) =>
-  slider.current?.scrollTo({ x: Math.max(0, left - LEAD_IN), animated });
+function getScrollOffset({ x, width }) {
+  const spareWidth = Dimensions.get('window').width - width - space.page;
+  const leadingWidth = Math.max(0, Math.min(spareWidth, MAX_LEADING_WIDTH));
+  return Math.max(0, x - leadingWidth);
+}
 
 /** One line that slides under a thumb and keeps the chosen chip in view. At a desk it wraps. */
 export default function StatusChips({ status, counts }) {
   const { t, optionsOf } = useI18n();
   const wraps = useSideBySide();
-  const slider = useRef(null);
-  const lefts = useRef({});
+  const scrollView = useRef(null);
+  const scrollOffsets = useRef({});
 
   useEffect(() => {
-    slideTo(slider, lefts.current[status] ?? 0, true);
+    scrollView.current?.scrollTo({ x: scrollOffsets.current[status] ?? 0, animated: true });
   }, [status]);
 
-  const notePlace = useCallback(({ value, selected, left }) => {
-    if (selected && left !== lefts.current[value]) slideTo(slider, left, false);
-    lefts.current[value] = left;
+  const handleChipLayout = useCallback(({ value, selected, layout }) => {
+    const x = getScrollOffset(layout);
+    if (selected && x !== scrollOffsets.current[value]) {
+      scrollView.current?.scrollTo({ x, animated: false });
+    }
+    scrollOffsets.current[value] = x;
   }, []);
 
   const options = [
@@ -61,7 +67,7 @@ export default function StatusChips({ status, counts }) {
           label={label}
           count={counts[value]}
           selected={value === status}
-          onPlace={notePlace}
+          onChipLayout={handleChipLayout}
         />
       ))}
     </View>
@@ -70,7 +76,7 @@ export default function StatusChips({ status, counts }) {
   if (wraps) return chips;
   return (
     <ScrollView
-      ref={slider}
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

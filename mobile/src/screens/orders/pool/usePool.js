@@ -25,8 +25,7 @@ function useEndedOrders(view, wanted) {
 export default function usePool() {
   const view = usePoolView();
   const live = useWork((work) => work.orders);
-  const viewKey = JSON.stringify(view);
-  const { shown: orders, now, listProps } = useSteadyList(live, viewKey);
+  const { shown: orders, now, listProps } = useSteadyList(live, JSON.stringify(view));
   const { rows, counts, overdueCount } = useMemo(
     () => filterPool(sortedPool(orders, view.sort), view, now),
     [now, orders, view],
@@ -36,7 +35,6 @@ export default function usePool() {
   const request = useEndedOrders(view, ended);
   return {
     view,
-    viewKey,
     ended,
     now,
     counts,
