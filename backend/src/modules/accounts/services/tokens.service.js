@@ -5,6 +5,8 @@ import { JwtService } from '@nestjs/jwt';
 
 import { InstallationRepository } from '../repositories/installation.repository.js';
 
+const MAX_CACHED_TOKENS = 10_000;
+
 const randomSecret = (bytes) => randomBytes(bytes).toString('hex');
 
 /** A token only names a sign-in. Whether that still lives is for the database to say. */
@@ -12,6 +14,8 @@ const randomSecret = (bytes) => randomBytes(bytes).toString('hex');
 @Dependencies(JwtService, InstallationRepository)
 export class TokensService {
   #secret;
+  /** Sign-in ids by verified token. A token has no expiry, so its verification cannot go stale. */
+  #verifiedTokens = new Map();
 
   constructor(jwt, installation) {
     this.jwt = jwt;
@@ -34,8 +38,15 @@ export class TokensService {
 
   /** Null unless this installation issued the token. */
   signInIdOf(token) {
+    return this.#verifiedTokens.get(token) ?? this.#verifyToken(token);
+  }
+
+  #verifyToken(token) {
     try {
-      return this.jwt.verify(token, { secret: this.#secret }).sid;
+      const { sid } = this.jwt.verify(token, { secret: this.#secret });
+      if (this.#verifiedTokens.size >= MAX_CACHED_TOKENS) this.#verifiedTokens.clear();
+      this.#verifiedTokens.set(token, sid);
+      return sid;
     } catch {
       return null;
     }

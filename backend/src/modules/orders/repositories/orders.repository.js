@@ -19,11 +19,11 @@ const GIVEN_EVENT = placeholdersFor(getTableColumns(orderEvents), 'event.');
 const hasGivenId = eq(orders.id, sql.placeholder('id'));
 
 function valuesOf(order) {
-  const event = { ...order.events.at(-1), revision: order.revision };
-  const eventValues = Object.entries(event).map(([key, value]) => [`event.${key}`, value]);
   const searchText = orderSearchText(order);
-  const searchMarks = searchMarksOf(searchText);
-  return { ...order, searchText, searchMarks, ...Object.fromEntries(eventValues) };
+  const values = { searchText, searchMarks: searchMarksOf(searchText), ...order };
+  const event = { revision: order.revision, ...order.events.at(-1) };
+  for (const [key, { name }] of Object.entries(GIVEN_EVENT)) values[name] = event[key];
+  return values;
 }
 
 @Injectable()

@@ -1,5 +1,6 @@
 import { hasContent, isStale, keptComment, Refusal, verifyAction } from '@lanetend/rules';
 import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 
 import { narrowScope } from '../../../shared/access.js';
 import { Database } from '../../../shared/db/database.js';
@@ -11,6 +12,12 @@ import { PhotosService } from '../../photos/services/photos.service.js';
 import { OrdersRepository } from '../repositories/orders.repository.js';
 import { OrderLinksService } from './order-links.service.js';
 import { OrderTimelineService } from './order-timeline.service.js';
+
+/**
+ * One holds the property's lock and one waits for it. More would only occupy pooled connections,
+ * and PostgreSQL would wake them all at each commit.
+ */
+const RAISE_CONCURRENCY = 2;
 
 const conflictWith = (order) => new Refusal('order_changed', { extra: { order } });
 
@@ -28,6 +35,8 @@ const conflictWith = (order) => new Refusal('order_changed', { extra: { order } 
   OrderTimelineService,
 )
 export class OrderWritesService {
+  #raiseLimiters = new Map();
+
   constructor(database, clock, receipts, accounts, properties, photos, orders, links, timeline) {
     this.database = database;
     this.clock = clock;
@@ -42,18 +51,8 @@ export class OrderWritesService {
 
   raise(actor, input) {
     const scope = narrowScope(actor, input.propertyId);
-    return this.database.transaction(async () => {
-      await this.properties.lock(scope);
-      const isRepeat = await this.receipts.isRepeat(actor, 'order', input);
-      const stored = isRepeat && (await this.orders.find(scope, input.id));
-      if (stored) return stored;
-
-      const { existingOrderId, lentPhotoIds } = await this.links.follow(input);
-      if (existingOrderId) return this.orders.find(scope, existingOrderId);
-
-      const photos = await this.#namePhotos(actor, input, input.photoIds, lentPhotoIds);
-      return this.timeline.begin(input, { actor, photos });
-    });
+    const limit = this.#getRaiseLimiter(input.propertyId);
+    return limit(() => this.database.transaction(() => this.#findOrCreate(actor, scope, input)));
   }
 
   async act(actor, orderId, input) {
@@ -62,6 +61,26 @@ export class OrderWritesService {
     const event = order.events.findLast(({ id }) => id === input.id);
     if (event.attemptedAction) throw conflictWith(order);
     return order;
+  }
+
+  #getRaiseLimiter(propertyId) {
+    if (!this.#raiseLimiters.has(propertyId)) {
+      this.#raiseLimiters.set(propertyId, pLimit(RAISE_CONCURRENCY));
+    }
+    return this.#raiseLimiters.get(propertyId);
+  }
+
+  async #findOrCreate(actor, scope, input) {
+    await this.properties.lock(scope);
+    const isRepeat = await this.receipts.isRepeat(actor, 'order', input);
+    const stored = isRepeat && (await this.orders.find(scope, input.id));
+    if (stored) return stored;
+
+    const { existingOrderId, lentPhotoIds } = await this.links.follow(input);
+    if (existingOrderId) return this.orders.find(scope, existingOrderId);
+
+    const photos = await this.#namePhotos(actor, input, input.photoIds, lentPhotoIds);
+    return this.timeline.begin(input, { actor, photos });
   }
 
   async #applyOrKeep(actor, orderId, input) {
