@@ -5,7 +5,6 @@ import { AppModule } from './app.module.js';
 import { SignInGuard } from './modules/accounts/controllers/sign-in.guard.js';
 import { NOTIFY_PATH } from './modules/payments/bank/bank-gateway.js';
 import { readNotificationBody } from './modules/payments/controllers/notification-body.js';
-import { HttpAdapter } from './shared/http/http-adapter.js';
 import { InputPipe } from './shared/http/input.pipe.js';
 import { compressReplies, neverCache, securityHeaders } from './shared/http/middleware.js';
 import { serveOpenApi } from './shared/http/openapi.js';
@@ -20,7 +19,6 @@ import { logRequests } from './shared/logger.js';
 export async function createApp({ settings, database, logger, overrides }) {
   const app = await NestFactory.create(
     AppModule.register({ settings, database, logger, overrides }),
-    new HttpAdapter(),
     {
       abortOnError: false,
       bodyParser: false,

@@ -6,7 +6,6 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import { scopeOf } from '../../../shared/access.js';
 import { Repository } from '../../../shared/db/repository.js';
 import { anyOf, arrayParam, containsText } from '../../../shared/db/sql.js';
-import { prepareWideSelect } from '../../../shared/db/wide-select.js';
 import { orders, statusIn, VALUE_FILTERS } from '../schemas/orders.schema.js';
 import { searchMarksOf } from '../schemas/search-marks.js';
 import { LISTED_ORDER, WHOLE_ORDER } from './order-columns.js';
@@ -38,23 +37,13 @@ function matching({ start, end, overdueAt, onHold, q, cursor, ...values }) {
 
 @Injectable()
 export class OrderListsRepository extends Repository {
-  #changes = prepareWideSelect(
-    this.unscoped,
-    unionAll(
-      this.#changed(
-        and(lte(revision, sql.placeholder('joinedAt')), statusIn(orders, OPEN_STATUSES)),
-      ),
-      this.#changed(gt(revision, sql.placeholder('joinedAt'))),
-    ),
-    WHOLE_ORDER,
-    'orders_changes',
-  );
+  #changes = unionAll(
+    this.#changed(and(lte(revision, sql.placeholder('joinedAt')), statusIn(orders, OPEN_STATUSES))),
+    this.#changed(gt(revision, sql.placeholder('joinedAt'))),
+  ).prepare('orders_changes');
 
   // A filtered list is planned afresh, because the best index depends on the values.
-  #unfiltered = prepareWideSelect(
-    this.unscoped,
-    this.#latestOf(sql.placeholder('propertyId'), {}, sql.placeholder('count')),
-    LISTED_ORDER,
+  #unfiltered = this.#latestOf(sql.placeholder('propertyId'), {}, sql.placeholder('count')).prepare(
     'orders_latest',
   );
 
