@@ -41,6 +41,13 @@ async function namesFound(query) {
   return items.map(({ id }) => namesById[id]);
 }
 
+test('the unfiltered list gives each order the same values as a filtered one', async () => {
+  const unfiltered = await admin.get('/orders', { propertyId: property.id });
+  const filtered = await admin.get('/orders', { propertyId: property.id, from: '2020-01-01' });
+  expect(unfiltered.items).toHaveLength(4);
+  expect(unfiltered).toEqual(filtered);
+});
+
 test.each([
   [{}, ['lift', 'gate', 'lock', 'lawn', 'leak']],
   [{ type: 'equipment,customer' }, ['lock', 'leak']],

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { OrderTimelineService } from '#backend/modules/orders/services/order-timeline.service.js';
 import { OrderEventRecorded } from '#backend/modules/orders/services/orders.listeners.js';
+import { OrdersService } from '#backend/modules/orders/services/orders.service.js';
 import { createLogger } from '#backend/shared/logger.js';
 
 import { act, orderIn, outcomeOf, raiseOrder } from '../support/index.js';
@@ -22,6 +23,13 @@ test('a listener hears of each event, with the order before and after it', async
   expect(listener.mock.lastCall).toMatchObject([
     { order, before, event: order.events[1], actor: { id: admin.id } },
   ]);
+});
+
+test('a list that is read inside a transaction includes its uncommitted order', async () => {
+  listener.mockImplementationOnce(() => server.app.get(OrdersService).list(admin, { limit: 50 }));
+  const { id } = await raiseOrder(admin);
+  const { items } = await listener.mock.results.at(-1).value;
+  expect(items.map((order) => order.id)).toContain(id);
 });
 
 test('a listener that fails undoes the write, and its query’s values reach no log or reply', async () => {

@@ -1,6 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Injects the pino logger. Log a failure as `logger.error({ error }, 'What failed')`. */
 export const LOGGER = Symbol('logger');
@@ -27,14 +26,20 @@ export const createLogger = (destination) =>
     destination,
   );
 
-/** One line a request. Headers, bodies and query strings can hold secrets, so none is logged. */
-export const logRequests = (logger) =>
-  pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: ({ method, originalUrl, ip }) => ({ method, path: originalUrl.split('?')[0], ip }),
-      res: ({ statusCode, req }) => ({ status: statusCode, userId: req.actor?.id }),
-      err: () => undefined,
-    },
+/**
+ * One line a request. Headers, bodies and query strings can hold secrets, so none is logged.
+ * pino-http would also create a child logger for every request, which nothing here uses.
+ */
+export const logRequests = (logger) => (request, response, next) => {
+  const startTime = performance.now();
+  // Read now, because a closed socket has no address.
+  const req = { method: request.method, path: request.originalUrl.split('?')[0], ip: request.ip };
+
+  response.on('close', () => {
+    const res = { status: response.statusCode, userId: request.actor?.id };
+    const responseTime = Math.round(performance.now() - startTime);
+    const message = response.writableEnded ? 'request completed' : 'request aborted';
+    logger.info({ req, res, responseTime }, message);
   });
+  next();
+};

@@ -15,6 +15,10 @@ export const containsText = (column, text) => sql`strpos(${column}, ${text}) > 0
 export const placeholdersFor = (columns, prefix = '') =>
   Object.fromEntries(Object.keys(columns).map((key) => [key, sql.placeholder(prefix + key)]));
 
+/** Each column under the name of its key, so that the driver's rows need no mapping. */
+export const aliasColumns = (columns) =>
+  Object.fromEntries(Object.entries(columns).map(([key, column]) => [key, sql`${column}`.as(key)]));
+
 const asJson = (column) =>
   column.getSQLType().startsWith('timestamp')
     ? sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`

@@ -4,8 +4,9 @@ import { and, desc, eq, gt, gte, isNotNull, lt, lte, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { scopeOf } from '../../../shared/access.js';
+import { DRIVER_TYPES } from '../../../shared/db/columns.js';
 import { Repository } from '../../../shared/db/repository.js';
-import { anyOf, arrayParam, containsText } from '../../../shared/db/sql.js';
+import { aliasColumns, anyOf, arrayParam, containsText } from '../../../shared/db/sql.js';
 import { orders, statusIn, VALUE_FILTERS } from '../schemas/orders.schema.js';
 import { searchMarksOf } from '../schemas/search-marks.js';
 import { LISTED_ORDER, WHOLE_ORDER } from './order-columns.js';
@@ -43,9 +44,16 @@ export class OrderListsRepository extends Repository {
   ).prepare('orders_changes');
 
   // A filtered list is planned afresh, because the best index depends on the values.
-  #unfiltered = this.#latestOf(sql.placeholder('propertyId'), {}, sql.placeholder('count')).prepare(
-    'orders_latest',
-  );
+  #unfiltered = {
+    name: 'orders_latest',
+    text: this.#latestOf(
+      sql.placeholder('propertyId'),
+      {},
+      sql.placeholder('count'),
+      aliasColumns(LISTED_ORDER),
+    ).toSQL().sql,
+    types: DRIVER_TYPES,
+  };
 
   /** The latest `count` orders that match. */
   latest({ propertyIds }, filters, count) {
@@ -53,7 +61,7 @@ export class OrderListsRepository extends Repository {
       const [propertyId] = propertyIds;
       return matching(filters)
         ? this.#latestOf(propertyId, filters, count)
-        : this.#unfiltered.execute({ propertyId, count });
+        : this.#listUnfiltered(propertyId, count);
     }
 
     // An index is in order only within a property, so take the latest of each and merge them.
@@ -96,6 +104,12 @@ export class OrderListsRepository extends Repository {
   async changes(propertyId, { reached, joinedAt }, count) {
     const changed = await this.#changes.execute({ propertyId, reached, joinedAt, count });
     return changed.sort((a, b) => a.revision - b.revision).slice(0, count);
+  }
+
+  /** Run by node-postgres alone, because Drizzle's row mapper is slow on this many columns. */
+  async #listUnfiltered(propertyId, count) {
+    const { rows } = await this.unscoped.$client.query(this.#unfiltered, [propertyId, count]);
+    return rows;
   }
 
   #latestOf(propertyId, filters, count, columns = LISTED_ORDER) {
