@@ -20,8 +20,10 @@ async function readNextFrame(control) {
   await new Promise(requestAnimationFrame);
   const pool = document.querySelector('[data-testid=pool]');
   const getTop = (element) => element.getBoundingClientRect().top;
+  const panel = document.querySelector('[data-testid=filter-panel]');
+  const viewportBottom = panel ? getTop(panel) : pool.getBoundingClientRect().bottom;
   return [...pool.querySelectorAll('[data-testid=order-row]')]
-    .filter((row) => getTop(row) < pool.getBoundingClientRect().bottom)
+    .filter((row) => getTop(row) < viewportBottom)
     .sort((a, b) => getTop(a) - getTop(b))
     .map((row) => row.querySelector('[data-testid=order-row-description]').textContent);
 }
@@ -55,6 +57,24 @@ for (const viewport of [
     expect(descriptions).toEqual(expected.slice(0, descriptions.length));
   });
 }
+
+test('the first frame after a filter shows no stale row above the filter panel', async ({
+  page,
+  office,
+  people,
+  t,
+}) => {
+  await orderIn(office, 'pending', { type: 'security', priority: 'urgent' });
+  await raiseShortOrders(office, 8);
+  await page.setViewportSize({ width: 430, height: 1060 });
+  await signIn(page, people.dispatcher, '/orders');
+  await expect(orderRows(page).getByText('Job 3')).toBeVisible();
+  await page.getByTestId('pool-filters').click();
+
+  const chip = page.getByRole('checkbox', { name: t('vocabulary.trade.cleaning'), exact: true });
+
+  expect(await chip.evaluate(readNextFrame)).toEqual(['Job 0', 'Job 1']);
+});
 
 test('rows below the viewport follow a sort', async ({ page, office, people }) => {
   const orders = await raiseShortOrders(office, 20);

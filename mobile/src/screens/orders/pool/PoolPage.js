@@ -14,6 +14,9 @@ import usePool from './usePool';
 import useSelection from './useSelection';
 import WidePage from './WidePage';
 
+/** On a narrow screen, the filter panel covers at least this much of the list's bottom. */
+const FILTER_PANEL_OVERLAP = 450;
+
 /** The list of orders, and on a wide screen the `pane` beside it. */
 function PoolPage({ openId, onOpen, pane }) {
   const atDesk = useDesk();
@@ -29,6 +32,7 @@ function PoolPage({ openId, onOpen, pane }) {
 
   const { toggle } = selection;
   const listRef = listProps.ref;
+  const coveredHeight = pool.isFilterPanelOpen && !pane ? FILTER_PANEL_OVERLAP : 0;
   const showProperty = !view.propertyId;
   const renderOrder = useCallback(
     ({ item, index }) => (
@@ -36,6 +40,7 @@ function PoolPage({ openId, onOpen, pane }) {
         order={item}
         index={index}
         listRef={listRef}
+        coveredHeight={coveredHeight}
         now={now}
         atDesk={atDesk}
         showProperty={showProperty}
@@ -46,7 +51,7 @@ function PoolPage({ openId, onOpen, pane }) {
         onDispatch={setToDispatch}
       />
     ),
-    [atDesk, listRef, maySelect, now, onOpen, openId, showProperty, ticked, toggle],
+    [atDesk, coveredHeight, listRef, maySelect, now, onOpen, openId, showProperty, ticked, toggle],
   );
 
   function concludeBatch(done) {

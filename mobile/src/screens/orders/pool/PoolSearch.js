@@ -1,6 +1,6 @@
 import { hasDuty, LIMITS } from '@lanetend/rules';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, CountBadge, IconButton, Row, SearchField } from '../../../components/ui';
@@ -60,15 +60,14 @@ const SearchButtons = memo(function SearchButtons({ filterCount, onOpenFilters }
 });
 
 /** The search field, with the ways to the filters and the workload. `count` is how many orders match. */
-export default function PoolSearch({ view, count, style }) {
-  const [filtering, setFiltering] = useState(false);
-  const openFilters = useCallback(() => setFiltering(true), []);
+export default function PoolSearch({ view, count, isPanelOpen, setPanelOpen, style }) {
+  const openFilters = useCallback(() => setPanelOpen(true), [setPanelOpen]);
 
   return (
     <Row style={style}>
       <SearchInput search={view.search} />
       <SearchButtons filterCount={countFilters(view)} onOpenFilters={openFilters} />
-      {filtering && <FilterPanel view={view} count={count} onClose={() => setFiltering(false)} />}
+      {isPanelOpen && <FilterPanel view={view} count={count} onClose={() => setPanelOpen(false)} />}
     </Row>
   );
 }

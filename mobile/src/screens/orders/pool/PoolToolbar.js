@@ -17,6 +17,8 @@ export default function PoolToolbar({ pool, selection, atDesk }) {
     <PoolSearch
       view={view}
       count={ended ? null : query.items.length}
+      isPanelOpen={pool.isFilterPanelOpen}
+      setPanelOpen={pool.setFilterPanelOpen}
       style={atDesk ? styles.searchInHeader : styles.searchLine}
     />
   );

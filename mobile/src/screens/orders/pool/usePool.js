@@ -31,6 +31,7 @@ export default function usePool() {
     [now, orders, view],
   );
 
+  const [isFilterPanelOpen, setFilterPanelOpen] = useState(false);
   const ended = isEndedStatus(view.status);
   const request = useEndedOrders(view, ended);
   return {
@@ -39,6 +40,8 @@ export default function usePool() {
     now,
     counts,
     overdueCount,
+    isFilterPanelOpen,
+    setFilterPanelOpen,
     query: ended ? request : { data: rows, items: rows },
     listProps: ended ? { ...listProps, onRefresh: request.refetch } : listProps,
   };
