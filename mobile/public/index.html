@@ -40,6 +40,9 @@
       textarea {
         field-sizing: content;
       }
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
       input {
         text-overflow: ellipsis;
       }

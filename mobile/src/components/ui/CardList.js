@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
 import Column from './Column';
+import ListCell from './ListCell';
 import { LIST_SCROLL_VIEW_PROPS } from './listScrollViewProps';
 import useBusyPress from './useBusyPress';
 
@@ -12,8 +13,6 @@ const idOf = (item) => item.id;
 // By default FlashList mounts two rows, measures them, and repeats until the viewport is full.
 // A batch never exceeds the rows that it estimates to be visible.
 const OVERRIDE_PROPS = { ...LIST_SCROLL_VIEW_PROPS, initialDrawBatchSize: 20 };
-
-const PaddedCell = (props) => <Column padded {...props} />;
 
 /**
  * A virtualised list with the page's margins, for a `Screen` or `Panel` that does not scroll.
@@ -28,7 +27,7 @@ export default function CardList({ header, empty, footer, onRefresh, ...props })
 
   return (
     <FlashList
-      CellRendererComponent={PaddedCell}
+      CellRendererComponent={ListCell}
       keyExtractor={idOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty ? <Column padded>{empty}</Column> : null}
