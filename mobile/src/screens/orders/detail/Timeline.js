@@ -1,7 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card } from '../../../components/ui';
+import { Button, Card, useIsInitialRender } from '../../../components/ui';
 import { useI18n } from '../../../i18n';
 import { space } from '../../../theme';
 import { nameEvents } from './eventWording';
@@ -13,8 +13,8 @@ const AT_FIRST = 12;
 export default function Timeline({ events }) {
   const { t } = useI18n();
   const [whole, setWhole] = useState(false);
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
+  const isInitialRender = useIsInitialRender();
+  if (isInitialRender) return null;
 
   const latestFirst = nameEvents(events).reverse();
   const shown = whole ? latestFirst : latestFirst.slice(0, AT_FIRST);
