@@ -31,7 +31,7 @@ export async function createApp({ settings, database, logger, overrides }) {
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
   app.use(securityHeaders(), compressReplies());
-  app.use(NOTIFY_PATH, readNotificationBody());
+  app.use(NOTIFY_PATH, readNotificationBody);
   app.use('/api', logRequests(logger), neverCache, parseJson);
   app.use('/viewer', serveViewer());
   app.use(serveWebApp());

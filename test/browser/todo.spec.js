@@ -22,20 +22,21 @@ test('each role finds its own groups, and the tab and the title count them', asy
   const done = await orderIn(office, 'completed', { assignee });
 
   const expected = {
-    dispatcher: { groups: ['toDispatch'], orders: [pending], title: '(1) 待办 · 邻勤' },
+    dispatcher: { groups: { toDispatch: 1 }, orders: [pending], title: '(1) 待办 · 邻勤' },
     field: {
-      groups: ['mine', 'unpaid'],
+      groups: { mine: 2, unpaid: 1 },
       orders: [sooner, later, unpaid],
       title: '(1) 待办 · 邻勤',
     },
-    steward: { groups: ['unpaid', 'toClose'], orders: [unpaid, done], title: '待办 · 邻勤' },
-    manager: { groups: ['unpaid', 'toClose'], orders: [unpaid, done], title: '待办 · 邻勤' },
+    steward: { groups: { unpaid: 1, toClose: 1 }, orders: [unpaid, done], title: '待办 · 邻勤' },
+    manager: { groups: { unpaid: 1, toClose: 1 }, orders: [unpaid, done], title: '待办 · 邻勤' },
   };
+  const formatHeading = ([group, count]) => `${t(`todo.group.${group}`)}\u00a0\u00a0${count}`;
   for (const [role, { groups, orders, title }] of Object.entries(expected)) {
     const page = await phoneOf(people[role]);
     await expectRows(page, orders);
     expect(new Set(await headings(page).allTextContents())).toEqual(
-      new Set(groups.map((group) => t(`todo.group.${group}`))),
+      new Set(Object.entries(groups).map(formatHeading)),
     );
     await expect(page.getByTestId('tab-Todo')).toContainText(String(orders.length));
     await expect(page).toHaveTitle(title);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { PassThrough, Readable } from 'node:stream';
-import { json } from 'node:stream/consumers';
+import { json, text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
 import { LIMITS, MINUTE } from '@lanetend/rules';
@@ -41,7 +41,7 @@ const server = await startServer({ ...env, NODE_OPTIONS: `--max-old-space-size=$
 afterAll(() => server.stop());
 
 /** The reply to a POST whose body, if any, is sent piece by piece. */
-async function replyTo(path, headers, pieces) {
+async function replyTo(path, headers, pieces, readBody = json) {
   const request = http.request(`${server.url}/api${path}`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${admin.token}`, ...headers },
@@ -50,7 +50,7 @@ async function replyTo(path, headers, pieces) {
   request.flushHeaders();
   if (pieces) Readable.from(pieces).pipe(request);
   const [response] = await once(request, 'response');
-  return json(response);
+  return readBody(response);
 }
 
 const tooLarge = (limit) => ({ code: 'too_large', message: expect.stringContaining(limit) });
@@ -69,13 +69,20 @@ describe.each([
     const pieces = [FILE_PART, ...MORE_THAN_THE_HEAP];
     expect(await replyTo(path, { 'Content-Type': type }, pieces)).toEqual(tooLarge(limit));
   });
+
+  test('before the end of a body without a Content-Length', async () => {
+    const unendedBody = new PassThrough();
+    unendedBody.write(FILE_PART);
+    unendedBody.write(Buffer.alloc(31 * MEGABYTE.length, ' '));
+    expect(await replyTo(path, { 'Content-Type': type }, unendedBody)).toEqual(tooLarge(limit));
+  });
 });
 
-test('JSON without a Content-Length is refused before its end', async () => {
+test('an oversized bank notification gets fail before the end of its body', async () => {
   const unendedBody = new PassThrough();
-  unendedBody.write(Buffer.alloc(LIMITS.jsonBytes + 1, ' '));
-  const reply = await replyTo('/orders', { 'Content-Type': 'application/json' }, unendedBody);
-  expect(reply).toEqual(tooLarge('256 KB'));
+  unendedBody.write(Buffer.alloc(LIMITS.bankMessageBytes + 1, ' '));
+  const headers = { 'Content-Type': 'application/json' };
+  expect(await replyTo('/payments/notify', headers, unendedBody, text)).toBe('fail');
 });
 
 test('JSON without a Content-Length may be as large as the limit', async () => {

@@ -3,7 +3,7 @@ import { Catch, HttpException, HttpStatus } from '@nestjs/common';
 
 import { refusalIn } from '../errors.js';
 import { localeOf } from './decorators.js';
-import { tooLarge } from './uploads.js';
+import { tooLarge } from './body-size.js';
 
 function asRefusal(error, request) {
   const refusal = refusalIn(error);

@@ -1,4 +1,4 @@
-import { KB, MB, Refusal } from '@lanetend/rules';
+import { KB, Refusal } from '@lanetend/rules';
 import {
   applyDecorators,
   Dependencies,
@@ -10,21 +10,35 @@ import {
 import { Reflector } from '@nestjs/core';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiConsumes } from '@nestjs/swagger';
+import { race } from 'rxjs';
 import * as z from 'zod';
+
+import { tooLarge, waitUntilOversized } from './body-size.js';
 
 const TEXT_FIELDS = { fields: 16, fieldSize: 4 * KB };
 
-export const tooLarge = (bytes) =>
-  new Refusal('too_large', {
-    values: { limit: bytes < MB ? `${bytes / KB} KB` : `${bytes / MB} MB` },
-  });
+const getMaxFormBytes = (maxFileBytes) => maxFileBytes + TEXT_FIELDS.fields * TEXT_FIELDS.fieldSize;
+
+/** An interceptor that refuses a form of unannounced length as soon as it is too large. */
+const refuseOversizedForm = (maxFileBytes) => ({
+  intercept(context, next) {
+    const request = context.switchToHttp().getRequest();
+    const refusal = waitUntilOversized(request, getMaxFormBytes(maxFileBytes)).then(() => {
+      throw tooLarge(maxFileBytes);
+    });
+    return race(refusal, next.handle());
+  },
+});
 
 /** The route takes a multipart form with one `file` of at most `maxBytes`. */
 export const Upload = (maxBytes) =>
   applyDecorators(
     SetMetadata(Upload, maxBytes),
     ApiConsumes('multipart/form-data'),
-    UseInterceptors(FileInterceptor('file', { limits: { ...TEXT_FIELDS, fileSize: maxBytes } })),
+    UseInterceptors(
+      refuseOversizedForm(maxBytes),
+      FileInterceptor('file', { limits: { ...TEXT_FIELDS, fileSize: maxBytes } }),
+    ),
   );
 
 /** The schema of such a form's text fields. `file` is there for the API's documentation. */
@@ -54,8 +68,7 @@ export class UploadSizeGuard {
 
     const request = context.switchToHttp().getRequest();
     request.uploadLimit = maxBytes;
-    const largestForm = maxBytes + TEXT_FIELDS.fields * TEXT_FIELDS.fieldSize;
-    if (Number(request.get('Content-Length')) > largestForm) throw tooLarge(maxBytes);
+    if (Number(request.get('Content-Length')) > getMaxFormBytes(maxBytes)) throw tooLarge(maxBytes);
     return true;
   }
 }
