@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-/** Nothing that reads as something else on paper, or needs the shift key. */
-const CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
+/** Omits capitals and characters that can be misread, such as `x`: Inter draws `4x2` as `4×2`. */
+const CHARACTERS = 'abcdefghjkmnpqrstuvwyz23456789';
 const LENGTH = 12;
 
 export const oneTimePassword = () =>

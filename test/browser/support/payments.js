@@ -11,20 +11,29 @@ export async function openPayment(page, steward, order) {
   await chooseStep(page, 'charge');
 }
 
+/** jsQR cannot locate a few valid codes at one particular scale, so several are tried. */
+const SCAN_SCALES = [1, 1.5, 0.75];
+
 /** What a resident's phone reads from the screen, if it reads only dark on light. */
-async function scan(page) {
-  const { data, info } = await sharp(await page.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(data, info.width, info.height, { inversionAttempts: 'dontInvert' })?.data;
+async function scanQrCode(page) {
+  const screenshot = await page.screenshot();
+  for (const scale of SCAN_SCALES) {
+    const { data, info } = await sharp(screenshot)
+      .resize(Math.round(page.viewportSize().width * scale))
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const code = jsQR(data, info.width, info.height, { inversionAttempts: 'dontInvert' });
+    if (code?.data) return code.data;
+  }
+  return undefined;
 }
 
 /** Waits until the screen shows the order's live code, and returns its payment. */
 export async function expectLiveCode(page, steward, order) {
   await expect(page.getByTestId('payment-code')).toBeVisible();
   const [payment] = (await steward.get('/payments', { orderId: order.id })).items;
-  await expect.poll(() => scan(page)).toBe(payment.qrContent);
+  await expect.poll(() => scanQrCode(page)).toBe(payment.qrContent);
   return payment;
 }
 

@@ -8,6 +8,7 @@ import { space } from '../../theme';
 import { formatFileSize } from '../../utils/fileSize';
 import { FormField } from '../forms';
 import { useEnclosingForm } from '../forms/Form';
+import { hasLargeText } from '../hasLargeText';
 import {
   Button,
   Column,
@@ -75,7 +76,8 @@ function ChosenFile({ file, uploading, disabled, onRemove }) {
   const { icon, label, hint } = fileLooks(file);
   return (
     <Row gap="md" testID="chosen-file" style={styles.row}>
-      {uploading ? <Spinner aria-hidden /> : <Icon name={icon} />}
+      {uploading && <Spinner aria-hidden />}
+      {!uploading && !hasLargeText() && <Icon name={icon} />}
       <Column gap="xs" fill>
         <Text variant="entry">{label}</Text>
         <Text variant="note" color="textQuiet">

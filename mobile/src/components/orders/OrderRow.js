@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../i18n';
 import { space, useStyles } from '../../theme';
+import { preventHyphenBreaks } from '../../utils/preventHyphenBreaks';
 import PropertyLine from '../properties/PropertyLine';
 import { cardSurface, FactLine, Icon } from '../ui';
 import OrderFlags from './OrderFlags';
@@ -12,14 +13,10 @@ import RowAction from './RowAction';
 import RowAtDesk from './RowAtDesk';
 import RowInHand from './RowInHand';
 
-const WORD_JOINER = '\u2060';
-
-/** The word joiner keeps a unit such as `3-1202` from wrapping at its hyphen. */
 const formatPlace = ({ location, customerUnit, customerName }) =>
   [location, !location.includes(customerUnit) && customerUnit, customerName]
     .filter(Boolean)
-    .join(' · ')
-    .replace(/\b-(?=\d)/g, `-${WORD_JOINER}`);
+    .join(' · ');
 
 /**
  * An order in a list. Its handlers are given the order, and with `onDispatch` it has its one button.
@@ -75,7 +72,9 @@ function OrderRow({
           </View>
         }
         property={showProperty && <PropertyLine id={order.propertyId} />}
-        place={<FactLine icon="map-marker-outline">{formatPlace(order)}</FactLine>}
+        place={
+          <FactLine icon="map-marker-outline">{preventHyphenBreaks(formatPlace(order))}</FactLine>
+        }
         when={<WhenLine order={order} now={now} />}
         holder={<HolderLines order={order} now={now} named={showAssignee} />}
         action={

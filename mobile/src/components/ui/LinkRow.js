@@ -1,3 +1,4 @@
+import { hasLargeText } from '../hasLargeText';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import TappableRow from './TappableRow';
@@ -9,7 +10,7 @@ export default function LinkRow({ count, ...row }) {
       trailing={
         <>
           <CountBadge count={count} inRow />
-          <Icon name="chevron-right" color="caption" />
+          {!hasLargeText() && <Icon name="chevron-right" color="caption" />}
         </>
       }
       {...row}

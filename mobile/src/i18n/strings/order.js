@@ -55,7 +55,7 @@ export default {
       earlier: '查看更早的 %{count} 条',
       arrived: '%{time} 提交',
       attempted: '“%{action}”因工单已被他人修改而没有生效，填写的内容保留如下。',
-      changedFrom: '%{field}：%{from} → ',
+      changedFrom: '%{field}：%{from}\u00a0→ ',
       none: '无',
       yes: '是',
       no: '否',
@@ -132,7 +132,7 @@ export default {
       arrived: 'submitted %{time}',
       attempted:
         '“%{action}” was not applied, as someone else had changed the order. What was entered is kept here.',
-      changedFrom: '%{field}: %{from} → ',
+      changedFrom: '%{field}: %{from}\u00a0→ ',
       none: 'None',
       yes: 'Yes',
       no: 'No',

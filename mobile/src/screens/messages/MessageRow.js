@@ -5,6 +5,7 @@ import { Card, Icon, Pill, Row, Text } from '../../components/ui';
 import { useI18n } from '../../i18n';
 import { useProperties } from '../../stores/propertyStore';
 import { linkOf, lookOf } from '../../utils/messages';
+import { preventHyphenBreaks } from '../../utils/preventHyphenBreaks';
 
 export default function MessageRow({ message, isNew }) {
   const { t, formatInstant } = useI18n();
@@ -24,7 +25,7 @@ export default function MessageRow({ message, isNew }) {
         </Row>
         {isNew && <Pill tone="active" label={t('messages.new')} />}
       </Row>
-      <Text variant="lead">{message.title}</Text>
+      <Text variant="lead">{preventHyphenBreaks(message.title)}</Text>
       <Text color="textQuiet">{message.body}</Text>
       {hasSeveralProperties && <PropertyLine id={message.propertyId} />}
     </Card>
