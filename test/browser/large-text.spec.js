@@ -29,3 +29,16 @@ for (const field of ['type', 'priority']) {
     await expect.poll(() => group.getByRole('radio').evaluateAll(countWidths)).toBe(1);
   });
 }
+
+test('stacked options return to one line in a wider window', async ({ page, people, t }) => {
+  await signIn(page, people.field, '/orders/new');
+  const group = page.getByRole('radiogroup', { name: t('vocabulary.orderField.priority') });
+  const countLines = () =>
+    group
+      .getByRole('radio')
+      .evaluateAll((radios) => new Set(radios.map((radio) => radio.offsetTop)).size);
+  await expect.poll(countLines).toBe(3);
+
+  await page.setViewportSize({ width: 700, height: 844 });
+  await expect.poll(countLines).toBe(1);
+});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { height, radius, space, useStyles } from '../../theme';
 import Tappable from './Tappable';
@@ -7,18 +7,20 @@ import Text from './Text';
 
 /**
  * Chooses one of a few short `options` (`{ value, label }`). They share one line or, once they have
- * wrapped, take a line each until the window's width or the labels change.
+ * wrapped, take a line each until the control gets wider or the labels change.
  */
 export default function Segments({ label, options, value, onChange, testID }) {
   const styles = useStyles(themedStyles);
-  const { width } = useWindowDimensions();
-  const layoutKey = [width, ...options.map((option) => option.label)].join();
-  const [wrappedLayoutKey, setWrappedLayoutKey] = useState(null);
-  const columnCount = wrappedLayoutKey === layoutKey ? 1 : options.length;
+  const labels = options.map((option) => option.label).join();
+  const [wrappedLayout, setWrappedLayout] = useState(null);
+  const isStacked = wrappedLayout?.labels === labels;
+  const columnCount = isStacked ? 1 : options.length;
   const share = { minWidth: `${Math.floor(100 / columnCount)}%` };
 
   function detectWrapping({ nativeEvent: { layout } }) {
-    if (layout.height >= 2 * height.touch) setWrappedLayoutKey(layoutKey);
+    const hasWrapped = layout.height >= 2 * height.touch;
+    if (!isStacked && hasWrapped) setWrappedLayout({ labels, width: layout.width });
+    if (isStacked && layout.width > wrappedLayout.width) setWrappedLayout(null);
   }
 
   return (
